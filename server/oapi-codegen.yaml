@@ -1,0 +1,14 @@
+package: api
+output: internal/api/api.gen.go
+generate:
+  models: true
+  chi-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IDs]
+additional-imports:
+  - package: cloud.google.com/go/civil
+  - package: turnstead/internal/domain

@@ -1,0 +1,959 @@
+openapi: 3.0.3
+info:
+  title: Turnstead API
+  version: 1.0.0
+  description: >-
+    Dates are calendar dates in the property's time zone. Money is in cents, rounded down.
+    A row outside the caller's access reads as 404. A member's write may carry an Idempotency-Key
+    header of up to 100 characters: repeating the request returns the first response, and reusing
+    the key for a different request is a 409. A JSON body is limited to 1 MiB unless the operation
+    states x-max-body-bytes.
+security:
+  - accessToken: []
+paths:
+  /healthz:
+    get:
+      operationId: getLiveness
+      security: []
+      responses:
+        '200':
+          description: The process is running.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      security: []
+      responses:
+        '200':
+          description: PostgreSQL answers, so the instance can serve requests.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInCodeRequest' } } }
+      responses:
+        '204':
+          description: The code was sent. Known and unknown addresses get the same answer.
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInRequest' } } }
+      responses:
+        '200':
+          description: Tokens for the user's newest active membership, or for none.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Tokens' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      description: A refresh token stays valid until its successor is used.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RefreshRequest' } } }
+      responses:
+        '200':
+          description: New tokens.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Tokens' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignOutRequest' } } }
+      responses:
+        '204':
+          description: The session and its access tokens have ended.
+        default: { $ref: '#/components/responses/Failure' }
+  /me:
+    get:
+      operationId: getAccount
+      responses:
+        '200':
+          description: The signed-in user and the token's membership.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /organizations:
+    post:
+      operationId: createOrganization
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewOrganization' } } }
+      responses:
+        '201':
+          description: Tokens for the new pm membership.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Tokens' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /invites:
+    post:
+      operationId: createInvite
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewInvite' } } }
+      responses:
+        '201':
+          description: A single-use invite that is valid for 7 days.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /invites/redeem:
+    post:
+      operationId: redeemInvite
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InviteRedemption' } } }
+      responses:
+        '200':
+          description: Tokens for the new membership.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Tokens' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /members:
+    get:
+      operationId: listMembers
+      responses:
+        '200':
+          description: The organization's members, deactivated ones included.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /properties:
+    get:
+      operationId: listProperties
+      responses:
+        '200':
+          description: The caller's properties by name, archived ones included.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PropertyList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createProperty
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewProperty' } } }
+      responses:
+        '201':
+          description: The property. Its creator has access to it.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Property' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /properties/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    patch:
+      operationId: updateProperty
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PropertyUpdate' } } }
+      responses:
+        '200':
+          description: The property.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Property' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteProperty
+      responses:
+        '204':
+          description: The property is hidden. Its turns and their audit trails are kept.
+        default: { $ref: '#/components/responses/Failure' }
+  /properties/{id}/units:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    get:
+      operationId: listUnits
+      responses:
+        '200':
+          description: The property's units, archived ones included.
+          content: { application/json: { schema: { $ref: '#/components/schemas/UnitList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createUnit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewUnit' } } }
+      responses:
+        '201':
+          description: The unit.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /units/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    patch:
+      operationId: updateUnit
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UnitUpdate' } } }
+      responses:
+        '200':
+          description: The unit.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteUnit
+      responses:
+        '204':
+          description: The unit is hidden. Its turns and their audit trails are kept.
+        default: { $ref: '#/components/responses/Failure' }
+  /turns:
+    post:
+      operationId: scheduleTurn
+      description: A unit that has an open turn is a 409 whose details name turn_id and unit_number.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewTurn' } } }
+      responses:
+        '201':
+          description: The turn. An inspection task is added when tasks has none.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    get:
+      operationId: getTurn
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateTurn
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TurnUpdate' } } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/advance:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: advanceTurn
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StageAdvance' } } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/rollback:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: rollBackTurn
+      description: Goes back one stage. A vacant turn goes back through reschedule, as a holdover.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonRequest' } } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/cancel:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: cancelTurn
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonRequest' } } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/blocker:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    put:
+      operationId: setBlocker
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReasonRequest' } } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: clearBlocker
+      parameters:
+        - { name: reason, in: query, schema: { $ref: '#/components/schemas/Reason' } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/reschedule/preview:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: previewReschedule
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RescheduleRequest' } } }
+      responses:
+        '200':
+          description: The dates that reschedule would set. Nothing is saved.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ReschedulePreview' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/reschedule:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: rescheduleTurn
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RescheduleRequest' } } }
+      responses:
+        '200':
+          description: The turn.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Turn' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/tasks:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: addTask
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewTask' } } }
+      responses:
+        '201':
+          description: The task.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /tasks:
+    get:
+      operationId: listTasks
+      responses:
+        '200':
+          description: The caller's unfinished tasks and those finished in the last 7 days, by due date.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TaskList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /tasks/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    get:
+      operationId: getTask
+      responses:
+        '200':
+          description: The task.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateTask
+      description: A write by a former assignee is a 409.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TaskUpdate' } } }
+      responses:
+        '200':
+          description: The task.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        '204':
+          description: The task was declined.
+        default: { $ref: '#/components/responses/Failure' }
+  /tasks/{id}/problem:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: reportProblem
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProblemReport' } } }
+      responses:
+        '204':
+          description: The turn is blocked and its service managers are notified.
+        default: { $ref: '#/components/responses/Failure' }
+  /audit:
+    post:
+      operationId: addNote
+      description: >-
+        A note with task_id is visible to managers and that task's assignee. Without it, a manager's
+        note is visible to managers only, and a worker's note goes on their first task of the turn.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewNote' } } }
+      responses:
+        '201':
+          description: The entry.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntry' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /audit/{id}/retraction:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: retractNote
+      description: Only the author may retract a note, within 10 minutes of its receipt.
+      responses:
+        '201':
+          description: The note, now retracted.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntry' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /turns/{id}/audit:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    get:
+      operationId: listAuditEntries
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200':
+          description: Up to 100 entries, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AuditEntryList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+components:
+  securitySchemes:
+    accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    PathID: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/ID' } }
+    Cursor:
+      name: cursor
+      in: query
+      description: The next_cursor of the previous page.
+      schema: { type: string, maxLength: 200 }
+  responses:
+    Failure:
+      description: The request was refused or failed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
+  schemas:
+    Error:
+      type: object
+      required: [code, message, field_errors]
+      properties:
+        code: { type: string, description: The key by which the app translates the error. }
+        message: { type: string }
+        field_errors: { type: array, items: { $ref: '#/components/schemas/FieldError' } }
+        details: { $ref: '#/components/schemas/Params' }
+    FieldError:
+      type: object
+      required: [field, code, message]
+      properties:
+        field: { type: string, example: tasks.0.due_date }
+        code: { type: string }
+        message: { type: string }
+    Params:
+      type: object
+      description: Named values for a translated sentence.
+      additionalProperties: true
+      x-go-type: map[string]any
+      x-go-type-skip-optional-pointer: true
+    ID: { type: string, format: uuid }
+    NullableID: { type: string, format: uuid, nullable: true }
+    ClearableID:
+      description: Omit to keep the value, or send null to clear it.
+      type: string
+      format: uuid
+      nullable: true
+      x-go-type: nullable.Nullable[openapi_types.UUID]
+      x-go-type-skip-optional-pointer: true
+    Date:
+      type: string
+      format: date
+      pattern: '^20'
+      description: A calendar date from 2000 to 2099.
+      x-go-type: civil.Date
+    NullableDate: { type: string, format: date, pattern: '^20', nullable: true, x-go-type: civil.Date }
+    ClearableDate:
+      description: Omit to keep the value, or send null to clear it.
+      type: string
+      format: date
+      pattern: '^20'
+      nullable: true
+      x-go-type: nullable.Nullable[civil.Date]
+      x-go-type-skip-optional-pointer: true
+    Timestamp: { type: string, format: date-time }
+    NullableTimestamp: { type: string, format: date-time, nullable: true }
+    NextCursor: { type: string, nullable: true, description: Null on the last page. }
+    Cents: { type: integer, format: int64 }
+    RentCents: { type: integer, minimum: 0, maximum: 100000000 }
+    Name: { type: string, maxLength: 100, pattern: '\S' }
+    Phone: { type: string, maxLength: 30 }
+    Reason: { type: string, maxLength: 500 }
+    Language: { type: string, enum: [en, es], x-go-type: string }
+    Role: { type: string, enum: [pm, sm, tech, vendor], x-go-type: domain.Role }
+    PlanStatus: { type: string, enum: [trial, active, past_due, lapsed], x-go-type: domain.PlanStatus }
+    Stage:
+      type: string
+      enum: [notice, vacant, in_progress, inspection, ready, leased, cancelled]
+      x-go-type: domain.Stage
+    TaskStatus:
+      type: string
+      enum: [assigned, accepted, declined, started, finished, withdrawn]
+      x-go-type: domain.TaskStatus
+    Trade:
+      type: string
+      enum: [maintenance, cleaning, carpet, paint, inspection, other]
+      x-go-type: domain.Trade
+    Trades: { type: array, maxItems: 6, uniqueItems: true, items: { $ref: '#/components/schemas/Trade' } }
+    PropertyIDs: { type: array, maxItems: 2000, uniqueItems: true, items: { $ref: '#/components/schemas/ID' } }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    SignInCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
+    SignInRequest:
+      type: object
+      required: [email, code]
+      properties:
+        email: { type: string, maxLength: 254 }
+        code: { type: string, maxLength: 20 }
+        language: { $ref: '#/components/schemas/Language' }
+    RefreshRequest:
+      type: object
+      required: [refresh_token]
+      properties:
+        refresh_token: { type: string, maxLength: 100 }
+        membership_id: { $ref: '#/components/schemas/NullableID' }
+    SignOutRequest:
+      type: object
+      required: [refresh_token]
+      properties:
+        refresh_token: { type: string, maxLength: 100 }
+    Tokens:
+      type: object
+      required: [access_token, refresh_token]
+      properties:
+        access_token:
+          type: string
+          description: A JWT with the claims sub, exp, sid and, for a member, membership_id and role.
+        refresh_token: { type: string }
+    Account:
+      type: object
+      description: organization, role and membership are absent when the token has no membership.
+      required: [user]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        organization: { $ref: '#/components/schemas/Organization' }
+        role: { $ref: '#/components/schemas/Role' }
+        membership: { $ref: '#/components/schemas/Membership' }
+    User:
+      type: object
+      required: [id, email, display_name, phone, language]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        email: { type: string }
+        display_name: { type: string }
+        phone: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+    Organization:
+      type: object
+      required: [id, name, plan_status, trial_ends_at]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        name: { type: string }
+        plan_status: { $ref: '#/components/schemas/PlanStatus' }
+        trial_ends_at: { $ref: '#/components/schemas/Timestamp' }
+    Membership:
+      type: object
+      required: [id, trades, company, property_ids]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        trades: { $ref: '#/components/schemas/Trades' }
+        company: { type: string }
+        property_ids: { $ref: '#/components/schemas/PropertyIDs' }
+    NewOrganization:
+      type: object
+      required: [name, display_name]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        display_name: { $ref: '#/components/schemas/Name' }
+    NewInvite:
+      type: object
+      required: [role]
+      properties:
+        role: { $ref: '#/components/schemas/Role' }
+        trades: { $ref: '#/components/schemas/Trades' }
+        property_ids: { $ref: '#/components/schemas/PropertyIDs' }
+    Invite:
+      type: object
+      required: [id, code, role, trades, property_ids, expires_at]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        code: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        trades: { $ref: '#/components/schemas/Trades' }
+        property_ids: { $ref: '#/components/schemas/PropertyIDs' }
+        expires_at: { $ref: '#/components/schemas/Timestamp' }
+    InviteRedemption:
+      type: object
+      required: [code, display_name]
+      properties:
+        code: { type: string, maxLength: 20 }
+        display_name: { $ref: '#/components/schemas/Name' }
+        company: { type: string, maxLength: 100 }
+    Member:
+      type: object
+      required: [user_id, name, display_name, email, phone, role, trades, company, property_ids, daily_capacity, active]
+      properties:
+        user_id: { $ref: '#/components/schemas/ID' }
+        name:
+          type: string
+          description: The name on tasks, which is the company for a vendor. Empty for a deleted account.
+        display_name: { type: string }
+        email: { type: string }
+        phone: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        trades: { $ref: '#/components/schemas/Trades' }
+        company: { type: string }
+        property_ids: { $ref: '#/components/schemas/PropertyIDs' }
+        daily_capacity: { type: integer }
+        active: { type: boolean }
+    MemberList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Member' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    TimeZone: { type: string, maxLength: 64, description: An IANA time zone name., example: America/Chicago }
+    TargetDays: { type: integer, minimum: 1, maximum: 365 }
+    Address: { type: string, maxLength: 200 }
+    EntryInstructions: { type: string, maxLength: 500 }
+    WorkingDays:
+      type: array
+      description: Weekday numbers, 0 for Sunday to 6 for Saturday.
+      minItems: 1
+      maxItems: 7
+      uniqueItems: true
+      items: { type: integer, minimum: 0, maximum: 6 }
+    NonWorkingDates: { type: array, maxItems: 366, uniqueItems: true, items: { $ref: '#/components/schemas/Date' } }
+    NewProperty:
+      type: object
+      required: [name, time_zone]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        time_zone: { $ref: '#/components/schemas/TimeZone' }
+        target_days: { $ref: '#/components/schemas/TargetDays' }
+        address: { $ref: '#/components/schemas/Address' }
+        entry_instructions: { $ref: '#/components/schemas/EntryInstructions' }
+        contact_phone: { $ref: '#/components/schemas/Phone' }
+    PropertyUpdate:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        time_zone: { $ref: '#/components/schemas/TimeZone' }
+        target_days: { $ref: '#/components/schemas/TargetDays' }
+        address: { $ref: '#/components/schemas/Address' }
+        entry_instructions: { $ref: '#/components/schemas/EntryInstructions' }
+        contact_phone: { $ref: '#/components/schemas/Phone' }
+        working_days: { $ref: '#/components/schemas/WorkingDays' }
+        non_working_dates: { $ref: '#/components/schemas/NonWorkingDates' }
+        archived: { type: boolean }
+    Property:
+      type: object
+      required: [id, name, time_zone, today, target_days, address, entry_instructions, contact_phone, working_days, non_working_dates, archived, unit_count, open_turn_count]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        name: { type: string }
+        time_zone: { $ref: '#/components/schemas/TimeZone' }
+        today: { $ref: '#/components/schemas/Date' }
+        target_days: { $ref: '#/components/schemas/TargetDays' }
+        address: { $ref: '#/components/schemas/Address' }
+        entry_instructions: { $ref: '#/components/schemas/EntryInstructions' }
+        contact_phone: { $ref: '#/components/schemas/Phone' }
+        working_days: { $ref: '#/components/schemas/WorkingDays' }
+        non_working_dates: { $ref: '#/components/schemas/NonWorkingDates' }
+        archived: { type: boolean }
+        unit_count: { type: integer }
+        open_turn_count: { type: integer }
+    PropertyList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Property' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    UnitNumber: { type: string, maxLength: 40, pattern: '\S' }
+    FloorPlan: { type: string, maxLength: 60 }
+    NewUnit:
+      type: object
+      required: [number, market_rent_cents]
+      properties:
+        number: { $ref: '#/components/schemas/UnitNumber' }
+        floor_plan: { $ref: '#/components/schemas/FloorPlan' }
+        market_rent_cents: { $ref: '#/components/schemas/RentCents' }
+    UnitUpdate:
+      type: object
+      properties:
+        number: { $ref: '#/components/schemas/UnitNumber' }
+        floor_plan: { $ref: '#/components/schemas/FloorPlan' }
+        market_rent_cents: { $ref: '#/components/schemas/RentCents' }
+        archived: { type: boolean }
+    Unit:
+      type: object
+      required: [id, property_id, number, floor_plan, market_rent_cents, archived, open_turn_id]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        property_id: { $ref: '#/components/schemas/ID' }
+        number: { $ref: '#/components/schemas/UnitNumber' }
+        floor_plan: { $ref: '#/components/schemas/FloorPlan' }
+        market_rent_cents: { $ref: '#/components/schemas/RentCents' }
+        archived: { type: boolean }
+        open_turn_id: { $ref: '#/components/schemas/NullableID' }
+        open_turn_stage: { $ref: '#/components/schemas/Stage' }
+    UnitList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Unit' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    NewTurn:
+      type: object
+      required: [unit_id, move_out_date, deadline, tasks]
+      properties:
+        unit_id: { $ref: '#/components/schemas/ID' }
+        move_out_date: { $ref: '#/components/schemas/Date' }
+        deadline: { $ref: '#/components/schemas/Date' }
+        lease_date: { $ref: '#/components/schemas/NullableDate' }
+        tasks: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/NewTask' } }
+    TurnUpdate:
+      type: object
+      description: A later deadline needs a reason.
+      properties:
+        lease_date: { $ref: '#/components/schemas/ClearableDate' }
+        deadline: { $ref: '#/components/schemas/Date' }
+        market_rent_cents: { $ref: '#/components/schemas/RentCents' }
+        reason: { $ref: '#/components/schemas/Reason' }
+    StageAdvance:
+      type: object
+      description: Advancing to ready with unfinished work needs a reason and withdraws the unfinished tasks.
+      required: [stage]
+      properties:
+        stage: { type: string, enum: [vacant, in_progress, inspection, ready], x-go-type: domain.Stage }
+        reason: { $ref: '#/components/schemas/Reason' }
+    ReasonRequest:
+      type: object
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/Reason' }
+    RescheduleRequest:
+      type: object
+      description: >-
+        move_out_date shifts the deadline and the unfinished tasks. A future date on a turn that has
+        reached move-out is a holdover. first_due_date instead moves the first unfinished task there
+        and shifts the others. With neither, the unfinished tasks shift by the forecast's delay.
+      properties:
+        move_out_date: { $ref: '#/components/schemas/Date' }
+        first_due_date: { $ref: '#/components/schemas/Date' }
+        lease_date: { $ref: '#/components/schemas/ClearableDate' }
+        reason: { $ref: '#/components/schemas/Reason' }
+    ReschedulePreview:
+      type: object
+      required: [move_out_date, deadline, holdover, reason_required, lease_date_conflict, risk, tasks]
+      properties:
+        move_out_date: { $ref: '#/components/schemas/Date' }
+        deadline: { $ref: '#/components/schemas/Date' }
+        holdover: { type: boolean }
+        reason_required: { type: boolean }
+        lease_date_conflict: { type: boolean, description: The lease date is before the new move-out date. }
+        risk: { $ref: '#/components/schemas/Risk' }
+        tasks: { type: array, items: { $ref: '#/components/schemas/RescheduledTask' } }
+    RescheduledTask:
+      type: object
+      required: [id, trade, assignee_id, previous_due_date, due_date]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        trade: { $ref: '#/components/schemas/Trade' }
+        assignee_id: { $ref: '#/components/schemas/NullableID' }
+        previous_due_date: { $ref: '#/components/schemas/Date' }
+        due_date: { $ref: '#/components/schemas/Date' }
+    Risk: { type: string, enum: [on_track, at_risk, move_in_at_risk], x-go-type: domain.Risk }
+    BlockerCategory:
+      type: string
+      enum: [no_access, waiting_for_part, unit_not_ready, other]
+      x-go-type: string
+    Delay:
+      type: object
+      description: The unfinished task that is the most working days late.
+      required: [trade, working_day_count, later_task_count]
+      properties:
+        trade: { $ref: '#/components/schemas/Trade' }
+        working_day_count: { type: integer }
+        later_task_count: { type: integer }
+    Turn:
+      type: object
+      description: forecast_ready_date is null, and risk absent, once the turn is ready or closed.
+      required: [id, property_id, property_name, time_zone, today, unit_id, unit_number, floor_plan, stage, move_out_date, deadline, original_deadline, lease_date, cancelled_date, ready_at, days_since_move_out, days_vacant, days_to_ready, days_overdue, market_rent_cents, daily_loss_cents, vacancy_loss_cents, projected_loss_cents, blocked, blocker_category, blocker_reason, blocked_at, blocked_by_name, forecast_ready_date, tasks, punch_items]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        property_id: { $ref: '#/components/schemas/ID' }
+        property_name: { type: string }
+        time_zone: { $ref: '#/components/schemas/TimeZone' }
+        today: { $ref: '#/components/schemas/Date' }
+        unit_id: { $ref: '#/components/schemas/ID' }
+        unit_number: { type: string }
+        floor_plan: { type: string }
+        stage: { $ref: '#/components/schemas/Stage' }
+        rollback_stage: { $ref: '#/components/schemas/Stage' }
+        move_out_date: { $ref: '#/components/schemas/Date' }
+        deadline: { $ref: '#/components/schemas/Date' }
+        original_deadline: { $ref: '#/components/schemas/Date' }
+        lease_date: { $ref: '#/components/schemas/NullableDate' }
+        cancelled_date: { $ref: '#/components/schemas/NullableDate' }
+        ready_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        days_since_move_out: { type: integer, description: Negative before move-out. }
+        days_vacant: { type: integer, description: The days that vacancy_loss_cents covers. }
+        days_to_ready: { type: integer, description: The days so far for a turn that is not ready. }
+        days_overdue: { type: integer }
+        market_rent_cents: { $ref: '#/components/schemas/RentCents' }
+        daily_loss_cents: { $ref: '#/components/schemas/Cents' }
+        vacancy_loss_cents: { $ref: '#/components/schemas/Cents' }
+        projected_loss_cents: { type: integer, format: int64, description: The total loss by the lease date. }
+        blocked: { type: boolean }
+        blocker_category: { $ref: '#/components/schemas/BlockerCategory' }
+        blocker_reason: { type: string }
+        blocked_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        blocked_by_name: { type: string }
+        forecast_ready_date: { $ref: '#/components/schemas/NullableDate' }
+        risk: { $ref: '#/components/schemas/Risk' }
+        delay: { $ref: '#/components/schemas/Delay' }
+        tasks: { type: array, items: { $ref: '#/components/schemas/TurnTask' } }
+        punch_items: { type: array, items: { $ref: '#/components/schemas/PunchItem' } }
+    TurnTask:
+      type: object
+      required: [id, trade, scope, assignee_id, assignee_name, due_date, status, started_at, finished_at, declined_by_name, decline_reason, inspection_failed_at]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        trade: { $ref: '#/components/schemas/Trade' }
+        scope: { type: string }
+        assignee_id: { $ref: '#/components/schemas/NullableID' }
+        assignee_name: { type: string }
+        due_date: { $ref: '#/components/schemas/Date' }
+        status: { $ref: '#/components/schemas/TaskStatus' }
+        started_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        finished_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        declined_by_name: { type: string }
+        decline_reason: { type: string }
+        inspection_failed_at: { $ref: '#/components/schemas/NullableTimestamp' }
+    Scope: { type: string, maxLength: 100, example: Full paint }
+    NewTask:
+      type: object
+      description: On an existing turn, a due_date after the deadline extends it and needs a reason.
+      required: [trade, due_date]
+      properties:
+        trade: { $ref: '#/components/schemas/Trade' }
+        scope: { $ref: '#/components/schemas/Scope' }
+        assignee_id: { $ref: '#/components/schemas/NullableID' }
+        due_date: { $ref: '#/components/schemas/Date' }
+        reason: { $ref: '#/components/schemas/Reason' }
+    TaskUpdate:
+      type: object
+      description: >-
+        Either status, or any of assignee_id, due_date and scope, which only managers may send.
+        A manager reopens a task with the status assigned and withdraws it with withdrawn.
+        A due_date after the deadline extends it and needs a reason.
+      properties:
+        status: { $ref: '#/components/schemas/TaskStatus' }
+        occurred_at: { $ref: '#/components/schemas/Timestamp' }
+        assignee_id: { $ref: '#/components/schemas/ClearableID' }
+        due_date: { $ref: '#/components/schemas/Date' }
+        scope: { $ref: '#/components/schemas/Scope' }
+        reason: { $ref: '#/components/schemas/Reason' }
+    ProblemReport:
+      type: object
+      required: [category]
+      properties:
+        category: { $ref: '#/components/schemas/BlockerCategory' }
+        reason: { $ref: '#/components/schemas/Reason' }
+        occurred_at: { $ref: '#/components/schemas/Timestamp' }
+    Task:
+      type: object
+      description: Everything that the assignee needs to work offline. It holds no money.
+      required: [id, turn_id, trade, scope, assignee_id, assignee_name, due_date, status, started_at, finished_at, inspection_failed_at, rework_count, unit_number, floor_plan, property_id, property_name, address, entry_instructions, contact_phone, time_zone, today, move_out_date, deadline, predecessor_tasks_finished, punch_items, photos, notes]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        turn_id: { $ref: '#/components/schemas/ID' }
+        trade: { $ref: '#/components/schemas/Trade' }
+        scope: { type: string }
+        assignee_id: { $ref: '#/components/schemas/NullableID' }
+        assignee_name: { type: string }
+        due_date: { $ref: '#/components/schemas/Date' }
+        status: { $ref: '#/components/schemas/TaskStatus' }
+        started_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        finished_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        inspection_failed_at: { $ref: '#/components/schemas/NullableTimestamp' }
+        rework_count: { type: integer }
+        unit_number: { type: string }
+        floor_plan: { type: string }
+        property_id: { $ref: '#/components/schemas/ID' }
+        property_name: { type: string }
+        address: { type: string }
+        entry_instructions: { type: string }
+        contact_phone: { type: string }
+        time_zone: { $ref: '#/components/schemas/TimeZone' }
+        today: { $ref: '#/components/schemas/Date' }
+        move_out_date: { $ref: '#/components/schemas/Date' }
+        deadline: { $ref: '#/components/schemas/Date' }
+        predecessor_tasks_finished: { type: boolean }
+        punch_items: { type: array, items: { $ref: '#/components/schemas/PunchItem' } }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        notes: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+    TaskList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    NewNote:
+      type: object
+      required: [turn_id, body]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        turn_id: { $ref: '#/components/schemas/ID' }
+        task_id: { $ref: '#/components/schemas/NullableID' }
+        body: { type: string, maxLength: 2000, pattern: '\S' }
+        occurred_at: { $ref: '#/components/schemas/Timestamp' }
+    AuditEntry:
+      type: object
+      description: >-
+        code and params describe the action, and body is text that a person typed. params has
+        from_stage and to_stage when the action changed the stage. A job's entry has no actor_id.
+      required: [id, turn_id, task_id, actor_id, actor_name, kind, code, params, body, retracted, occurred_at, created_at]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        turn_id: { $ref: '#/components/schemas/ID' }
+        task_id: { $ref: '#/components/schemas/NullableID' }
+        actor_id: { $ref: '#/components/schemas/NullableID' }
+        actor_name: { type: string }
+        kind:
+          type: string
+          enum: [note, note_retraction, stage_change, task_status, blocker, schedule_edit, walk, punch_item]
+          x-go-type: domain.AuditKind
+        code: { type: string }
+        params: { $ref: '#/components/schemas/Params' }
+        body: { type: string }
+        retracted: { type: boolean }
+        occurred_at: { $ref: '#/components/schemas/Timestamp' }
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+    AuditEntryList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    PunchItem:
+      type: object
+      required: [id, turn_id, task_id, description, trade, resident_damage, done, photos]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        turn_id: { $ref: '#/components/schemas/ID' }
+        task_id: { $ref: '#/components/schemas/NullableID' }
+        description: { type: string }
+        trade: { $ref: '#/components/schemas/Trade' }
+        resident_damage: { type: boolean }
+        done: { type: boolean }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+    PhotoOwnerType: { type: string, enum: [task, walk, punch], x-go-type: string }
+    Photo:
+      type: object
+      required: [id, owner_type, owner_id, width, height, author_name, taken_at, upload_state]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        owner_type: { $ref: '#/components/schemas/PhotoOwnerType' }
+        owner_id: { $ref: '#/components/schemas/ID' }
+        width: { type: integer }
+        height: { type: integer }
+        author_name: { type: string }
+        taken_at: { $ref: '#/components/schemas/Timestamp' }
+        upload_state: { type: string, enum: [pending, uploaded, failed] }
