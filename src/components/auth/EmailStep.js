@@ -1,0 +1,34 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import FormField from '../common/FormField';
+import SubmitButton from '../common/SubmitButton';
+import AuthLayout from './AuthLayout';
+import LanguageToggle from './LanguageToggle';
+
+export default function EmailStep({ onSendCode }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { email: '' } });
+  const submission = useFormSubmission(form, ({ email }) => onSendCode(email.trim()));
+
+  return (
+    <AuthLayout title={t('auth.email.title')} message={t('auth.email.message')} footer={<LanguageToggle />}>
+      <FormField
+        form={form}
+        name="email"
+        label={t('auth.email.label')}
+        placeholder={t('auth.email.placeholder')}
+        isRequired
+        maxLength={254}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton submission={submission} label={t('auth.email.submit')} />
+    </AuthLayout>
+  );
+}

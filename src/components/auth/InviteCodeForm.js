@@ -1,0 +1,45 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRedeemInviteMutation } from '../../store/api/authApi';
+import { startSession } from '../../store/slices/sessionSlice';
+import FormField from '../common/FormField';
+import SubmitButton from '../common/SubmitButton';
+import DisplayNameField from './DisplayNameField';
+
+/** Redeems an invite and continues in its organization. */
+export default function InviteCodeForm({ displayName = '' }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [redeemInvite] = useRedeemInviteMutation();
+  const form = useForm({ defaultValues: { code: '', display_name: displayName, company: '' } });
+  const submission = useFormSubmission(form, async (values) =>
+    dispatch(startSession(await redeemInvite(values).unwrap())),
+  );
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="code"
+        label={t('auth.join.code')}
+        isRequired
+        maxLength={20}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <DisplayNameField form={form} />
+      <FormField
+        form={form}
+        name="company"
+        label={t('auth.join.company')}
+        maxLength={100}
+        autoComplete="organization"
+        autoCapitalize="words"
+      />
+      <SubmitButton submission={submission} label={t('auth.join.submit')} />
+    </>
+  );
+}

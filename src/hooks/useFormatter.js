@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createFormatter } from '../utils/formatter';
+
+export function useFormatter() {
+  const { language } = useTranslation().i18n;
+  return useMemo(() => createFormatter(language), [language]);
+}

@@ -1,0 +1,21 @@
+import { StatusBar } from 'expo-status-bar';
+
+import { useSession } from '../hooks/useSession';
+import JoinScreen from '../screens/auth/JoinScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import { useTheme } from '../theme/ThemeContext';
+import MemberNavigator from './MemberNavigator';
+
+export default function RootNavigator() {
+  const { isDark } = useTheme();
+  const { userId, membershipId, role } = useSession();
+
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {!userId && <SignInScreen />}
+      {userId && !membershipId && <JoinScreen />}
+      {membershipId && <MemberNavigator key={`${membershipId}/${role}`} role={role} />}
+    </>
+  );
+}

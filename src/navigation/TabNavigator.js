@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Icon from '../components/common/Icon';
+import { useSession } from '../hooks/useSession';
+import { useTheme } from '../theme/ThemeContext';
+import { typography } from '../theme/typography';
+import { listRoutes } from './routes';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 58;
+const TAB_ICONS = {
+  Portfolio: 'stats-chart',
+  Board: 'albums',
+  Schedule: 'calendar',
+  MyWork: 'hammer',
+  Inbox: 'notifications',
+  More: 'grid',
+  Account: 'person-circle',
+};
+
+export default function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { role } = useSession();
+  const insets = useSafeAreaInsets();
+
+  const getScreenOptions = ({ route }) => ({
+    headerShown: false,
+    title: t(`tabs.${route.name}`),
+    tabBarActiveTintColor: colors.text,
+    tabBarInactiveTintColor: colors.secondaryText,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { ...typography.caption, fontFamily: 'System' },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
+        size={24}
+        color={focused ? 'text' : 'secondaryText'}
+      />
+    ),
+  });
+
+  return (
+    <Tab.Navigator screenOptions={getScreenOptions}>
+      {listRoutes(role).tabRoutes.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

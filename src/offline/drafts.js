@@ -1,0 +1,21 @@
+export const DELETE_DRAFT_SQL = 'DELETE FROM drafts WHERE membership_id = ? AND key = ?';
+
+/** Stores unfinished input, per membership, so that it survives a restart. */
+export function createDrafts(database) {
+  return {
+    async readDraft(membershipId, key) {
+      const sql = 'SELECT document FROM drafts WHERE membership_id = ? AND key = ?';
+      const [draft] = await database.queryDocuments(sql, [membershipId, key]);
+      return draft ?? null;
+    },
+
+    writeDraft: (membershipId, key, draft) =>
+      database.executeStatement('INSERT OR REPLACE INTO drafts (membership_id, key, document) VALUES (?, ?, ?)', [
+        membershipId,
+        key,
+        JSON.stringify(draft),
+      ]),
+
+    deleteDraft: (membershipId, key) => database.executeStatement(DELETE_DRAFT_SQL, [membershipId, key]),
+  };
+}

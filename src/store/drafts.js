@@ -1,0 +1,16 @@
+import { selectSession } from './slices/sessionSlice';
+
+export const readDraft =
+  (key) =>
+  (_dispatch, getState, { drafts }) =>
+    drafts.readDraft(selectSession(getState()).membershipId, key);
+
+export const writeDraft =
+  (key, draft) =>
+  (_dispatch, getState, { drafts }) =>
+    drafts.writeDraft(selectSession(getState()).membershipId, key, draft);
+
+export const deleteDraft =
+  (key) =>
+  (_dispatch, getState, { drafts }) =>
+    drafts.deleteDraft(selectSession(getState()).membershipId, key);

@@ -1,0 +1,54 @@
+import { createListenerMiddleware, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
+
+import { CACHE_RETENTION_MS } from '../offline/cache';
+import { isAccessError } from '../utils/errors';
+import { baseApi } from './api/baseApi';
+import { selectSession } from './slices/sessionSlice';
+
+/** Returns the middleware that keeps the phone's storage and the queue in step with the store. */
+export function createListeners(extra) {
+  const { middleware, startListening } = createListenerMiddleware({ extra });
+  startListening({ predicate: isSettledQuery, effect: updateCacheEntry });
+  startListening({ predicate: detectSessionChange('userId'), effect: loadUserStorage });
+  startListening({ predicate: detectSessionChange('userId', 'membershipId'), effect: resetQueries });
+  return middleware;
+}
+
+function isSettledQuery(action) {
+  return (isFulfilled(action) || isRejectedWithValue(action)) && action.meta.arg?.type === 'query';
+}
+
+function detectSessionChange(...fields) {
+  return (_action, state, previousState) =>
+    fields.some((field) => selectSession(state)[field] !== selectSession(previousState)[field]);
+}
+
+async function updateCacheEntry({ meta }, { getState, extra: { cache } }) {
+  const { membershipId } = selectSession(getState());
+  const key = meta.arg.queryCacheKey;
+  const entry = getState()[baseApi.reducerPath].queries[key];
+  // A response that was requested before a change of membership has no entry.
+  if (!membershipId || entry?.requestId !== meta.requestId) {
+    return;
+  }
+  if (entry.status === 'fulfilled') {
+    await cache.writeEntry(membershipId, key, entry.data);
+  } else if (isAccessError(entry.error)) {
+    await cache.deleteEntry(membershipId, key);
+  }
+}
+
+/** Signing out deletes everything that the server also has. Unsent mutations and drafts wait for their user. */
+async function loadUserStorage(_action, { getState, extra: { cache, mutationTable, queue } }) {
+  const { userId } = selectSession(getState());
+  const expiredUntil = Date.now() - (userId ? CACHE_RETENTION_MS : 0);
+  await Promise.all([
+    cache.deleteEntriesUntil(expiredUntil),
+    mutationTable.deleteMutationsSentUntil(expiredUntil),
+    queue.loadQueue(userId),
+  ]);
+}
+
+function resetQueries(_action, { dispatch }) {
+  dispatch(baseApi.util.resetApiState());
+}

@@ -1,0 +1,14 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isOnline: true },
+  reducers: {
+    connectionChanged(state, { payload: isOnline }) {
+      state.isOnline = isOnline;
+    },
+  },
+});
+
+export const { connectionChanged } = connectionSlice.actions;
+export const selectIsOnline = (state) => state.connection.isOnline;

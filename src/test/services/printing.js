@@ -1,0 +1,3 @@
+export function createTestPrinting() {
+  return { printHtml: jest.fn() };
+}
