@@ -1,0 +1,3 @@
+export default function DevMenu({ children }) {
+  return children;
+}

@@ -1,0 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export function createBrowserSharing() {
+  return { shareText: (message) => setStringAsync(message) };
+}

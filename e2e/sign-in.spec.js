@@ -1,0 +1,28 @@
+const { createEmail } = require('./support/api');
+const { test, expect, signIn } = require('./support/fixtures');
+
+test('a new user creates an organization and stays signed in after a restart', async ({ openApp }) => {
+  const page = await openApp(null);
+  await signIn(page, createEmail());
+
+  await page.getByRole('button', { name: 'Create an organization' }).click();
+  await page.getByLabel('Organization name').fill('Alder Living');
+  await page.getByLabel('Your name').fill('Priya Mehta');
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await page.getByRole('tab', { name: 'More' }).waitFor();
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test('a technician joins with an invite code', async ({ org, openApp }) => {
+  const { code } = await org.pm.send('POST', '/invites', { role: 'tech' });
+  const page = await openApp(null);
+  await signIn(page, createEmail());
+
+  await page.getByLabel('Invite code').fill(code);
+  await page.getByLabel('Your name').fill('Ana Ruiz');
+  await page.getByRole('button', { name: 'Join' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();
+});
