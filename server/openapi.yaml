@@ -180,6 +180,26 @@ paths:
           description: The unit.
           content: { application/json: { schema: { $ref: '#/components/schemas/Unit' } } }
         default: { $ref: '#/components/responses/Failure' }
+  /properties/{id}/unit-ranges:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: createUnitRange
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewUnitRange' } } }
+      responses:
+        '201':
+          description: The units were added. A number that the property already has is skipped.
+          content: { application/json: { schema: { $ref: '#/components/schemas/UnitRangeResult' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /setup-progress:
+    get:
+      operationId: getSetupProgress
+      responses:
+        '200':
+          description: How far the set-up of the caller's properties and team has come.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SetupProgress' } } }
+        default: { $ref: '#/components/responses/Failure' }
   /units/{id}:
     parameters: [{ $ref: '#/components/parameters/PathID' }]
     patch:
@@ -698,6 +718,29 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Unit' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    NewUnitRange:
+      type: object
+      description: >-
+        Up to 500 consecutive units. The two numbers differ only in their last group of digits,
+        such as 101 and 124, or B-01 and B-12.
+      required: [first_number, last_number, market_rent_cents]
+      properties:
+        first_number: { $ref: '#/components/schemas/UnitNumber' }
+        last_number: { $ref: '#/components/schemas/UnitNumber' }
+        floor_plan: { $ref: '#/components/schemas/FloorPlan' }
+        market_rent_cents: { $ref: '#/components/schemas/RentCents' }
+    UnitRangeResult:
+      type: object
+      required: [created_count, skipped_count]
+      properties:
+        created_count: { type: integer }
+        skipped_count: { type: integer }
+    SetupProgress:
+      type: object
+      required: [has_team, has_turn]
+      properties:
+        has_team: { type: boolean, description: Another member is active or an invite is waiting. }
+        has_turn: { type: boolean, description: A turn exists in any stage. }
     NewTurn:
       type: object
       required: [unit_id, move_out_date, deadline, tasks]

@@ -61,3 +61,15 @@ WHERE id = @id;
 
 -- name: DeleteUnit :exec
 UPDATE units SET deleted_at = get_current_time() WHERE id = @id;
+
+-- name: CreateMissingUnits :execrows
+INSERT INTO units (property_id, number, floor_plan, market_rent_cents)
+SELECT @property_id, unnest(@numbers::text[]), @floor_plan, @market_rent_cents
+ON CONFLICT (property_id, lower(number)) WHERE deleted_at IS NULL DO NOTHING;
+
+-- name: GetSetupProgress :one
+SELECT
+    (EXISTS (SELECT FROM memberships WHERE active AND user_id <> get_user_id())
+        OR EXISTS (SELECT FROM invites WHERE used_by IS NULL AND revoked_at IS NULL AND expires_at > get_current_time())
+    )::boolean AS has_team,
+    (EXISTS (SELECT FROM turns))::boolean AS has_turn;
