@@ -2,9 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import FormField from '../common/FormField';
 import SubmitButton from '../common/SubmitButton';
 import AuthLayout from './AuthLayout';
+import EmailField from './EmailField';
 import LanguageToggle from './LanguageToggle';
 
 export default function EmailStep({ onSendCode }) {
@@ -14,18 +14,11 @@ export default function EmailStep({ onSendCode }) {
 
   return (
     <AuthLayout title={t('auth.email.title')} message={t('auth.email.message')} footer={<LanguageToggle />}>
-      <FormField
+      <EmailField
         form={form}
-        name="email"
         label={t('auth.email.label')}
         placeholder={t('auth.email.placeholder')}
-        isRequired
-        maxLength={254}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={submission.submit}
       />
       <SubmitButton submission={submission} label={t('auth.email.submit')} />
