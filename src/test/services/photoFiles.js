@@ -1,3 +1,20 @@
+/** `fileNames` holds the names of the stored files. */
 export function createTestPhotoFiles() {
-  return {};
+  const fileNames = new Set();
+  const getUri = async (fileName) => `file:///documents/photos/${fileName}`;
+
+  return {
+    fileNames,
+    getUri,
+    getUploadPart: async (fileName) => (fileNames.has(fileName) ? getUri(fileName) : null),
+
+    async savePhoto(_sourceUri, fileName) {
+      fileNames.add(fileName);
+      return { width: 2048, height: 1536 };
+    },
+
+    async deletePhoto(fileName) {
+      fileNames.delete(fileName);
+    },
+  };
 }

@@ -1,3 +1,3 @@
 export function createTestPrinting() {
-  return { printHtml: jest.fn() };
+  return { printHtml: jest.fn(), sharePdf: jest.fn() };
 }

@@ -1,0 +1,80 @@
+import { Animated } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+
+const MAX_SCALE = 5;
+const DOUBLE_TAP_SCALE = 2.5;
+const TAP_MAX_DISTANCE = 12;
+const SETTLE_DURATION_MS = 200;
+const FLING_PROJECTION_SECONDS = 0.2;
+
+const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
+
+/**
+ * Returns the gesture for the page at `index` of a viewport of `width` by `height`. A drag moves the photo
+ * while it is zoomed, and otherwise `pagesOffset`. `settlePages` slides that offset to the page.
+ */
+export function createPagerGesture({ width, height, aspectRatio, index, pageCount, pagesOffset, onIndexChange }) {
+  const photoWidth = Math.min(width, height * aspectRatio);
+  const photoHeight = photoWidth / aspectRatio;
+  const animatedScale = new Animated.Value(1);
+  const animatedOffset = new Animated.ValueXY();
+  let scale = 1;
+  let offset = { x: 0, y: 0 };
+
+  function movePhoto(x, y) {
+    const maxX = Math.max(0, (photoWidth * scale - width) / 2);
+    const maxY = Math.max(0, (photoHeight * scale - height) / 2);
+    offset = { x: clampValue(x, -maxX, maxX), y: clampValue(y, -maxY, maxY) };
+    animatedOffset.setValue(offset);
+  }
+
+  /** Keeps the point at `focalX` and `focalY` still. */
+  function zoomPhoto(requestedScale, focalX, focalY) {
+    const previousScale = scale;
+    scale = clampValue(requestedScale, 1, MAX_SCALE);
+    animatedScale.setValue(scale);
+    const ratio = scale / previousScale;
+    const x = focalX - width / 2;
+    const y = focalY - height / 2;
+    movePhoto(x + (offset.x - x) * ratio, y + (offset.y - y) * ratio);
+  }
+
+  function settlePages() {
+    const animation = { toValue: -index * width, duration: SETTLE_DURATION_MS, useNativeDriver: true };
+    Animated.timing(pagesOffset, animation).start();
+  }
+
+  function handleDrag({ translationX, changeX, changeY }) {
+    if (scale > 1) {
+      movePhoto(offset.x + changeX, offset.y + changeY);
+    } else {
+      pagesOffset.setValue(translationX - index * width);
+    }
+  }
+
+  function handleDragEnd({ translationX, velocityX }, isCompleted) {
+    const distance = translationX + velocityX * FLING_PROJECTION_SECONDS;
+    const nextIndex = clampValue(index - Math.sign(distance), 0, pageCount - 1);
+    if (isCompleted && scale === 1 && nextIndex !== index && Math.abs(distance) > width / 3) {
+      onIndexChange(nextIndex);
+    } else {
+      settlePages();
+    }
+  }
+
+  const drag = Gesture.Pan().withTestId('drag').runOnJS(true).maxPointers(1).onChange(handleDrag).onEnd(handleDragEnd);
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) => zoomPhoto(scale * scaleChange, focalX, focalY));
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(TAP_MAX_DISTANCE)
+    .onStart(({ x, y }) => zoomPhoto(scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y));
+
+  return {
+    gesture: Gesture.Simultaneous(drag, pinch, doubleTap),
+    zoomTransform: [...animatedOffset.getTranslateTransform(), { scale: animatedScale }],
+    settlePages,
+  };
+}
