@@ -4,16 +4,20 @@ import { useTheme } from '../../theme/ThemeContext';
 import MonthCalendarDay from './MonthCalendarDay';
 import MonthCalendarHeader from './MonthCalendarHeader';
 
-/** Every date is YYYY-MM-DD. `today` is the property's date, which can differ from the phone's. */
-export default function MonthCalendar({ value, today, minDate, maxDate, onChange }) {
+/**
+ * Every date is YYYY-MM-DD. `today` is the property's date, which can differ from the phone's. To mark
+ * several dates, pass `selectedDates` instead of `value`.
+ */
+export default function MonthCalendar({ value, selectedDates = [value], today, minDate, maxDate, onChange }) {
   const { colors } = useTheme();
+  const selections = Object.fromEntries(selectedDates.map((date) => [date, { selected: true }]));
 
   return (
     <Calendar
-      initialDate={value ?? minDate ?? today}
+      initialDate={value ?? findNearestSelectableDate(today ?? minDate, minDate, maxDate)}
       minDate={minDate}
       maxDate={maxDate}
-      markedDates={{ [today]: { today: true }, [value]: { selected: true } }}
+      markedDates={{ [today]: { today: true }, ...selections }}
       onDayPress={({ dateString }) => onChange(dateString)}
       showSixWeeks
       disableMonthChange
@@ -22,4 +26,11 @@ export default function MonthCalendar({ value, today, minDate, maxDate, onChange
       theme={{ calendarBackground: colors.card, weekVerticalMargin: 0 }}
     />
   );
+}
+
+function findNearestSelectableDate(date, minDate, maxDate) {
+  if (date < minDate) {
+    return minDate;
+  }
+  return date > maxDate ? maxDate : date;
 }

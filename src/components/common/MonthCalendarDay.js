@@ -16,6 +16,7 @@ export default function MonthCalendarDay({ date, state, marking = {}, minDate, m
   return (
     <Touchable
       aria-label={formatDate(date.dateString, 'long')}
+      accessibilityState={{ selected: Boolean(marking.selected) }}
       disabled={isOutOfRange}
       onPress={() => onPress(date)}
       style={styles.touchTarget}
