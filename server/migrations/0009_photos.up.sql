@@ -1,4 +1,5 @@
 -- A row exists only once its file is stored. The pending and failed states exist only on the phone.
+-- phase says whether the photo shows its owner before or after the work.
 CREATE TABLE photos (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL DEFAULT get_org_id(),
@@ -6,6 +7,7 @@ CREATE TABLE photos (
     turn_id uuid NOT NULL,
     owner_type text NOT NULL CHECK (owner_type IN ('task', 'walk', 'punch')),
     owner_id uuid NOT NULL,
+    phase text CHECK (phase IN ('before', 'after')),
     storage_key text NOT NULL,
     width integer NOT NULL,
     height integer NOT NULL,
@@ -26,5 +28,9 @@ CREATE POLICY worker_access ON photos TO turnstead_worker USING (
     CASE owner_type
         WHEN 'task' THEN EXISTS (SELECT FROM tasks WHERE tasks.id = photos.owner_id)
         WHEN 'punch' THEN EXISTS (SELECT FROM punch_items WHERE punch_items.id = photos.owner_id)
+        WHEN 'walk' THEN EXISTS (SELECT FROM walks WHERE walks.id = photos.owner_id) OR EXISTS (
+            SELECT FROM punch_items
+            WHERE punch_items.turn_id = photos.turn_id AND photos.id = ANY (punch_items.walk_photo_ids)
+        )
     END
 );

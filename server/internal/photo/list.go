@@ -24,20 +24,37 @@ func ListByOwner(ctx context.Context, tx *db.Tx, ownerIDs []uuid.UUID) (map[uuid
 		photosByOwner[ownerID] = []api.Photo{}
 	}
 	for _, row := range rows {
-		photosByOwner[row.Photo.OwnerID] = append(photosByOwner[row.Photo.OwnerID], convertPhoto(row))
+		photosByOwner[row.Photo.OwnerID] = append(photosByOwner[row.Photo.OwnerID], convertPhoto(row.Photo, row.AuthorName))
 	}
 	return photosByOwner, nil
 }
 
-func convertPhoto(row db.ListPhotosByOwnerRow) api.Photo {
+// ListByIDs returns those of photoIDs that are uploaded and that the actor may see, by id.
+func ListByIDs(ctx context.Context, tx *db.Tx, photoIDs []uuid.UUID) (map[uuid.UUID]api.Photo, error) {
+	photosByID := make(map[uuid.UUID]api.Photo, len(photoIDs))
+	if len(photoIDs) == 0 {
+		return photosByID, nil
+	}
+	rows, err := tx.ListPhotosByID(ctx, photoIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list %d photos by id: %w", len(photoIDs), err)
+	}
+	for _, row := range rows {
+		photosByID[row.Photo.ID] = convertPhoto(row.Photo, row.AuthorName)
+	}
+	return photosByID, nil
+}
+
+func convertPhoto(row db.Photo, authorName string) api.Photo {
 	return api.Photo{
-		ID:          row.Photo.ID,
-		OwnerType:   row.Photo.OwnerType,
-		OwnerID:     row.Photo.OwnerID,
-		Width:       row.Photo.Width,
-		Height:      row.Photo.Height,
-		AuthorName:  row.AuthorName,
-		TakenAt:     row.Photo.TakenAt,
+		ID:          row.ID,
+		OwnerType:   row.OwnerType,
+		OwnerID:     row.OwnerID,
+		Phase:       row.Phase,
+		Width:       row.Width,
+		Height:      row.Height,
+		AuthorName:  authorName,
+		TakenAt:     row.TakenAt,
 		UploadState: api.PhotoUploadStateUploaded,
 	}
 }

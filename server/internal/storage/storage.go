@@ -13,7 +13,7 @@ type Directory struct {
 
 // OpenDirectory opens path, creating it if it is missing.
 func OpenDirectory(path string) (*Directory, error) {
-	if err := os.MkdirAll(path, 0o750); err != nil {
+	if err := os.MkdirAll(path, directoryMode); err != nil {
 		return nil, fmt.Errorf("create directory %s: %w", path, err)
 	}
 	root, err := os.OpenRoot(path)
