@@ -1,4 +1,4 @@
--- A punch item is open while done_at is NULL. It has no task_id while its trade has no unfinished task.
+-- A punch item is open while done_at is NULL. It has no task_id until its trade has an unfinished task.
 -- walk_photo_ids names the photos of the walk item from which it was made.
 CREATE TABLE punch_items (
     id uuid PRIMARY KEY,

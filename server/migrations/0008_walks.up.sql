@@ -32,3 +32,18 @@ CALL enable_property_policies('walk_items');
 CREATE POLICY worker_access ON walks TO turnstead_worker USING (org_id = get_org_id() AND walked_by = get_user_id());
 CREATE POLICY worker_access ON walk_items TO turnstead_worker
     USING (EXISTS (SELECT FROM walks WHERE walks.id = walk_items.walk_id));
+
+-- The rooms of the latest walk of each floor plan.
+CREATE TABLE floor_plan_rooms (
+    org_id uuid NOT NULL DEFAULT get_org_id(),
+    property_id uuid NOT NULL,
+    floor_plan text NOT NULL,
+    rooms text[] NOT NULL,
+    walked_at timestamptz NOT NULL,
+    PRIMARY KEY (property_id, floor_plan),
+    FOREIGN KEY (org_id, property_id) REFERENCES properties (org_id, id)
+);
+
+GRANT SELECT, INSERT, UPDATE ON floor_plan_rooms TO turnstead_system;
+GRANT SELECT ON floor_plan_rooms TO turnstead_manager;
+CALL enable_property_policies('floor_plan_rooms');

@@ -17,20 +17,24 @@ func ListByTurns(ctx context.Context, tx *db.Tx, turnIDs []uuid.UUID) ([]api.Pun
 	if err != nil {
 		return nil, fmt.Errorf("list punch items of %d turns: %w", len(turnIDs), err)
 	}
-	photosByOwner, err := photo.ListByOwner(ctx, tx, db.ConvertRows(rows, func(row db.PunchItem) uuid.UUID { return row.ID }))
+	photosByItem, err := photo.ListByOwner(ctx, tx, db.ConvertRows(rows, func(row db.ListPunchItemsRow) uuid.UUID { return row.PunchItem.ID }))
 	if err != nil {
 		return nil, err
 	}
-	return db.ConvertRows(rows, func(row db.PunchItem) api.PunchItem {
+	return db.ConvertRows(rows, func(row db.ListPunchItemsRow) api.PunchItem {
+		item := row.PunchItem
 		return api.PunchItem{
-			ID:             row.ID,
-			TurnID:         row.TurnID,
-			TaskID:         row.TaskID,
-			Description:    row.Description,
-			Trade:          row.Trade,
-			ResidentDamage: row.ResidentDamage,
-			Done:           row.DoneAt != nil,
-			Photos:         photosByOwner[row.ID],
+			ID:             item.ID,
+			TurnID:         item.TurnID,
+			TaskID:         row.VisibleTaskID,
+			Description:    item.Description,
+			Trade:          item.Trade,
+			ResidentDamage: item.ResidentDamage,
+			Done:           item.DoneAt != nil,
+			NeedsAssignee:  tx.Actor.Role.IsManager() && item.DoneAt == nil && !row.HasAssignee,
+			CreatedAt:      item.CreatedAt,
+			DoneAt:         item.DoneAt,
+			Photos:         photosByItem[item.ID],
 		}
 	}), nil
 }
