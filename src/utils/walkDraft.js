@@ -4,7 +4,7 @@ import { createRoomKey, listRoomItems, sortRooms } from './walkRooms';
 export const NOT_APPLICABLE = 'not_applicable';
 
 /**
- * @typedef {object} WalkDraft An unsaved walk. Every function here returns a new draft.
+ * @typedef {object} WalkDraft An unsaved walk. It is immutable: an edit returns a new draft.
  * @property {string} id The walk's id.
  * @property {{ turnId: string, unitNumber: string, floorPlan: string, propertyId: string }} unit
  * @property {string} kind
@@ -32,8 +32,8 @@ export function listRatedEntries(draft) {
   return listEntries(draft).filter(({ condition }) => CONDITIONS.includes(condition));
 }
 
-export function listPhotos(draft) {
-  return listEntries(draft).flatMap(({ photos }) => photos);
+export function listPhotos(draft, rooms) {
+  return listEntries(draft, rooms).flatMap(({ photos }) => photos);
 }
 
 export function isOnPunchList(entry) {

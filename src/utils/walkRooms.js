@@ -31,6 +31,11 @@ export function getItemLabel(t, item) {
   return ITEMS.has(item) ? t(`walk.items.${item}`) : item;
 }
 
+/** "Kitchen · Sink and faucet". */
+export function getEntryLabel(t, { room, item }) {
+  return `${getRoomLabel(t, room)} · ${getItemLabel(t, item)}`;
+}
+
 export function listRoomItems(room) {
   return CHECKLIST[parseRoom(room).type];
 }
