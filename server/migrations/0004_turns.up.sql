@@ -33,6 +33,8 @@ CREATE UNIQUE INDEX turns_one_open_per_unit ON turns (unit_id) WHERE stage NOT I
 CREATE INDEX turns_open ON turns (org_id, property_id) WHERE stage NOT IN ('leased', 'cancelled');
 CREATE INDEX turns_ready_at ON turns (org_id, ready_at);
 CREATE INDEX turns_unit_id ON turns (unit_id);
+CREATE INDEX turns_move_out_date ON turns (property_id, move_out_date);
+CREATE INDEX turns_lease_date ON turns (property_id, lease_date);
 
 -- position orders a turn's tasks that share a due date.
 -- status_changed_at is the time of the task's latest event, the lower bound of the next occurred_at.
@@ -64,9 +66,11 @@ CREATE TABLE tasks (
     FOREIGN KEY (org_id, assignee_id) REFERENCES memberships (org_id, user_id)
 );
 CREATE INDEX tasks_unfinished ON tasks (assignee_id, due_date) WHERE status NOT IN ('finished', 'withdrawn');
+CREATE INDEX tasks_due_date ON tasks (property_id, due_date);
 CREATE INDEX tasks_finished ON tasks (assignee_id, finished_at) WHERE status = 'finished';
 
 -- One row for each period in which a task belonged to an assignee. It is current while ended_at is NULL.
+-- rework_requested means that an inspection failed the work that this assignment finished.
 CREATE TABLE task_assignments (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     org_id uuid NOT NULL DEFAULT get_org_id(),
@@ -77,13 +81,16 @@ CREATE TABLE task_assignments (
     assigned_at timestamptz NOT NULL,
     accepted_at timestamptz,
     declined_at timestamptz,
+    finished_at timestamptz,
     ended_at timestamptz,
+    rework_requested boolean NOT NULL DEFAULT false,
     FOREIGN KEY (turn_id, org_id, property_id) REFERENCES turns (id, org_id, property_id),
     FOREIGN KEY (turn_id, task_id) REFERENCES tasks (turn_id, id),
     FOREIGN KEY (org_id, assignee_id) REFERENCES memberships (org_id, user_id)
 );
 CREATE INDEX task_assignments_turn_id ON task_assignments (turn_id);
 CREATE INDEX task_assignments_task_id ON task_assignments (task_id);
+CREATE INDEX task_assignments_ended_at ON task_assignments (org_id, ended_at);
 
 -- Only the system role writes turns and their children, after the change is authorized as the caller.
 GRANT SELECT, INSERT, UPDATE ON turns, tasks, task_assignments TO turnstead_system;
@@ -119,6 +126,7 @@ SELECT
     days.overdue::integer AS days_overdue,
     (turns.market_rent_cents::bigint * 12 / 365)::bigint AS daily_loss_cents,
     (turns.market_rent_cents::bigint * 12 * days.vacant / 365)::bigint AS vacancy_loss_cents,
+    (turns.market_rent_cents::bigint * 12 * least(days.vacant, days.to_ready) / 365)::bigint AS loss_before_ready_cents,
     (turns.market_rent_cents::bigint * 12 * days.to_lease / 365)::bigint AS projected_loss_cents
 FROM turns
 JOIN properties ON properties.id = turns.property_id

@@ -69,6 +69,12 @@ func (c *Change) saveTask(ctx context.Context, task db.Task) error {
 			return fmt.Errorf("attach open punch items: %w", err)
 		}
 	}
+	if task.ReworkCount > original.ReworkCount {
+		params := db.MarkAssignmentForReworkParams{TaskID: task.ID, FinishedAt: original.FinishedAt}
+		if err := c.Tx.MarkAssignmentForRework(ctx, params); err != nil {
+			return fmt.Errorf("mark assignment for rework: %w", err)
+		}
+	}
 	return c.saveAssignmentHistory(ctx, original, task)
 }
 
@@ -80,8 +86,10 @@ func (c *Change) saveAssignmentHistory(ctx context.Context, original, task db.Ta
 	if previousID != nil && (assignmentChanged || task.Status != original.Status) {
 		params := db.UpdateCurrentTaskAssignmentParams{TaskID: task.ID}
 		switch task.Status {
-		case domain.StatusAccepted, domain.StatusStarted, domain.StatusFinished:
+		case domain.StatusAccepted, domain.StatusStarted:
 			params.AcceptedAt = &c.OccurredAt
+		case domain.StatusFinished:
+			params.FinishedAt = &c.OccurredAt
 		case domain.StatusDeclined:
 			params.DeclinedAt = &c.OccurredAt
 		}

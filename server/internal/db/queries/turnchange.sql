@@ -48,8 +48,12 @@ VALUES (@property_id, @turn_id, @task_id, @assignee_id, @assigned_at);
 
 -- name: UpdateCurrentTaskAssignment :exec
 UPDATE task_assignments
-SET accepted_at = coalesce(accepted_at, @accepted_at), declined_at = @declined_at, ended_at = @ended_at
+SET accepted_at = coalesce(accepted_at, @accepted_at), declined_at = @declined_at, finished_at = @finished_at,
+    ended_at = @ended_at
 WHERE task_id = @task_id AND ended_at IS NULL;
+
+-- name: MarkAssignmentForRework :exec
+UPDATE task_assignments SET rework_requested = true WHERE task_id = @task_id AND finished_at = @finished_at;
 
 -- name: LockAssigneeMembership :one
 -- The lock orders an assignment against a concurrent deactivation, which unassigns the member's tasks.
