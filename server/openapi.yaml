@@ -616,6 +616,60 @@ paths:
           description: The new turns.
           content: { application/json: { schema: { $ref: '#/components/schemas/ScheduledTurnList' } } }
         default: { $ref: '#/components/responses/Failure' }
+  /blockers:
+    get:
+      operationId: listBlockers
+      parameters:
+        - { name: property_id, in: query, schema: { $ref: '#/components/schemas/ID' } }
+      responses:
+        '200':
+          description: Open turns that need a manager, pre-leased ones first and then by daily loss.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BlockerList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /schedule:
+    get:
+      operationId: getScheduleWeek
+      parameters:
+        - { name: property_id, in: query, schema: { $ref: '#/components/schemas/ID' } }
+        - { name: date, in: query, description: Any date of the week. Today by default., schema: { $ref: '#/components/schemas/QueryDate' } }
+      responses:
+        '200':
+          description: One week from Monday to Sunday.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScheduleWeek' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /tasks/{id}/reminder:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    post:
+      operationId: sendReminder
+      responses:
+        '204':
+          description: The task's assignee is notified.
+        default: { $ref: '#/components/responses/Failure' }
+  /portfolio:
+    get:
+      operationId: getPortfolio
+      responses:
+        '200':
+          description: The pm's properties that are not archived, slowest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Portfolio' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /properties/{id}/insights:
+    parameters: [{ $ref: '#/components/parameters/PathID' }]
+    get:
+      operationId: getPropertyInsights
+      responses:
+        '200':
+          description: One property's results in the last 90 days.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PropertyInsights' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /scorecards:
+    get:
+      operationId: listScorecards
+      responses:
+        '200':
+          description: Each assignee's results on the caller's properties in the last 90 days.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScorecardList' } } }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -667,6 +721,11 @@ components:
       pattern: '^20'
       description: A calendar date from 2000 to 2099.
       x-go-type: civil.Date
+    QueryDate:
+      description: A Date in a query string, which the Go parameter binder cannot read into a civil.Date.
+      type: string
+      format: date
+      pattern: '^20'
     NullableDate: { type: string, format: date, pattern: '^20', nullable: true, x-go-type: civil.Date }
     ClearableDate:
       description: Omit to keep the value, or send null to clear it.
@@ -1449,4 +1508,169 @@ components:
       required: [items, next_cursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/ScheduledTurn' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    BlockerCause:
+      type: object
+      description: The first three kinds block a turn. The others put it at risk.
+      required: [kind]
+      properties:
+        kind:
+          type: string
+          enum: [blocked, task_declined, task_not_started, inspection_failed, forecast, task_unassigned, punch_item_unassigned, task_not_accepted]
+        task: { $ref: '#/components/schemas/ScheduledTask' }
+        actor_id: { $ref: '#/components/schemas/ID' }
+        category: { $ref: '#/components/schemas/BlockerCategory' }
+        reason: { type: string }
+        occurred_at: { $ref: '#/components/schemas/Timestamp' }
+    Blocker:
+      type: object
+      required: [turn_id, unit_number, property_name, today, deadline, lease_date, forecast_ready_date, risk, daily_loss_cents, causes]
+      properties:
+        turn_id: { $ref: '#/components/schemas/ID' }
+        unit_number: { type: string }
+        property_name: { type: string }
+        today: { $ref: '#/components/schemas/Date' }
+        deadline: { $ref: '#/components/schemas/Date' }
+        lease_date: { $ref: '#/components/schemas/NullableDate' }
+        forecast_ready_date: { $ref: '#/components/schemas/Date' }
+        risk: { $ref: '#/components/schemas/Risk' }
+        daily_loss_cents: { $ref: '#/components/schemas/Cents' }
+        causes: { type: array, items: { $ref: '#/components/schemas/BlockerCause' } }
+    BlockerList:
+      type: object
+      required: [items, next_cursor, daily_loss_cents, at_risk_items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Blocker' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        daily_loss_cents: { type: integer, format: int64, description: The sum over items. }
+        at_risk_items: { type: array, description: Turns that are at risk and not in items., items: { $ref: '#/components/schemas/Blocker' } }
+    ScheduledTask:
+      type: object
+      required: [id, trade, scope, assignee_id, due_date, status, blocking]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        trade: { $ref: '#/components/schemas/Trade' }
+        scope: { type: string }
+        assignee_id: { $ref: '#/components/schemas/NullableID' }
+        due_date: { $ref: '#/components/schemas/Date' }
+        status: { $ref: '#/components/schemas/TaskStatus' }
+        blocking: { type: boolean, description: 'Declined, or overdue without a start.' }
+    WeekTurn:
+      type: object
+      required: [turn_id, unit_number, property_name, stage, move_out_date, lease_date, days_since_move_out, days_overdue, tasks]
+      properties:
+        turn_id: { $ref: '#/components/schemas/ID' }
+        unit_number: { type: string }
+        property_name: { type: string }
+        stage: { $ref: '#/components/schemas/Stage' }
+        move_out_date: { $ref: '#/components/schemas/Date' }
+        lease_date: { $ref: '#/components/schemas/NullableDate' }
+        days_since_move_out: { type: integer }
+        days_overdue: { type: integer }
+        tasks: { type: array, items: { $ref: '#/components/schemas/ScheduledTask' } }
+    ScheduleWeek:
+      type: object
+      description: >-
+        items are the turns with a task, move-out or move-in in the week. The current week also has the
+        unfinished tasks that were due before it.
+      required: [today, start_date, working_dates, items, next_cursor]
+      properties:
+        today: { $ref: '#/components/schemas/Date' }
+        start_date: { $ref: '#/components/schemas/Date' }
+        working_dates: { type: array, description: The dates on which any of the properties works., items: { $ref: '#/components/schemas/Date' } }
+        items: { type: array, items: { $ref: '#/components/schemas/WeekTurn' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    AverageDays: { type: number, format: double, nullable: true, description: Unrounded. Null without data. }
+    PortfolioItem:
+      type: object
+      description: >-
+        The average covers turn_count turns: those made ready in the last 90 days, today included, and
+        the unfinished ones that have reached move-out. Cancelled turns never count.
+      required: [property_id, property_name, target_days, average_days_to_ready, turn_count, active_turn_count, overdue_count, open_loss_cents, over_target, needs_attention]
+      properties:
+        property_id: { $ref: '#/components/schemas/ID' }
+        property_name: { type: string }
+        target_days: { type: integer }
+        average_days_to_ready: { $ref: '#/components/schemas/AverageDays' }
+        turn_count: { type: integer }
+        active_turn_count: { type: integer }
+        overdue_count: { type: integer }
+        open_loss_cents: { $ref: '#/components/schemas/Cents' }
+        over_target: { type: boolean }
+        needs_attention: { type: boolean }
+    PortfolioTotals:
+      type: object
+      description: target_days is the average target of the turns in the average.
+      required: [target_days, average_days_to_ready, turn_count, active_turn_count, overdue_count, open_loss_cents]
+      properties:
+        target_days: { $ref: '#/components/schemas/AverageDays' }
+        average_days_to_ready: { $ref: '#/components/schemas/AverageDays' }
+        turn_count: { type: integer }
+        active_turn_count: { type: integer }
+        overdue_count: { type: integer }
+        open_loss_cents: { $ref: '#/components/schemas/Cents' }
+    TrendWeek:
+      type: object
+      description: The turns made ready in the 7 days up to end_date.
+      required: [end_date, average_days_to_ready]
+      properties:
+        end_date: { $ref: '#/components/schemas/Date' }
+        average_days_to_ready: { $ref: '#/components/schemas/AverageDays' }
+    Trend:
+      type: object
+      description: change_days is the average of the last 4 weeks minus that of the earlier ones.
+      required: [weeks, change_days]
+      properties:
+        weeks: { type: array, description: Oldest first. Empty without properties., items: { $ref: '#/components/schemas/TrendWeek' } }
+        change_days: { $ref: '#/components/schemas/AverageDays' }
+    Portfolio:
+      type: object
+      required: [items, next_cursor, totals, trend]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PortfolioItem' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        totals: { $ref: '#/components/schemas/PortfolioTotals' }
+        trend: { $ref: '#/components/schemas/Trend' }
+    DurationSegment:
+      type: object
+      required: [segment, average_days]
+      properties:
+        segment:
+          type: string
+          enum: [waiting_to_start, maintenance, paint, cleaning, carpet, other, between_trades, inspection]
+          x-go-type: domain.Segment
+        average_days: { type: number, format: double }
+    PropertyInsights:
+      type: object
+      description: >-
+        duration_breakdown adds up to finished_average_days. The two losses cover the turns in the
+        summary's average.
+      required: [summary, trend, finished_turn_count, finished_average_days, on_time_turn_count, duration_breakdown, loss_before_ready_cents, loss_while_ready_cents]
+      properties:
+        summary: { $ref: '#/components/schemas/PortfolioItem' }
+        trend: { $ref: '#/components/schemas/Trend' }
+        finished_turn_count: { type: integer }
+        finished_average_days: { $ref: '#/components/schemas/AverageDays' }
+        on_time_turn_count: { type: integer, description: Finished turns that met their original deadline. }
+        duration_breakdown: { type: array, items: { $ref: '#/components/schemas/DurationSegment' } }
+        loss_before_ready_cents: { $ref: '#/components/schemas/Cents' }
+        loss_while_ready_cents: { $ref: '#/components/schemas/Cents' }
+    Scorecard:
+      type: object
+      description: Each count is of distinct tasks.
+      required: [user_id, assigned_count, accepted_count, average_hours_to_accept, declined_count, finished_count, on_time_count, rework_count]
+      properties:
+        user_id: { $ref: '#/components/schemas/ID' }
+        assigned_count: { type: integer }
+        accepted_count: { type: integer }
+        average_hours_to_accept: { type: number, format: double, description: 0 when accepted_count is 0. }
+        declined_count: { type: integer }
+        finished_count: { type: integer }
+        on_time_count: { type: integer }
+        rework_count: { type: integer }
+    ScorecardList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Scorecard' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }

@@ -63,6 +63,11 @@ components:
       pattern: '^20'
       description: A calendar date from 2000 to 2099.
       x-go-type: civil.Date
+    QueryDate:
+      description: A Date in a query string, which the Go parameter binder cannot read into a civil.Date.
+      type: string
+      format: date
+      pattern: '^20'
     NullableDate: { type: string, format: date, pattern: '^20', nullable: true, x-go-type: civil.Date }
     ClearableDate:
       description: Omit to keep the value, or send null to clear it.

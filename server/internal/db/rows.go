@@ -8,3 +8,13 @@ func ConvertRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
 	}
 	return items
 }
+
+// GroupRows groups rows by getKey and keeps their order within each group.
+func GroupRows[Row any, Key comparable](rows []Row, getKey func(Row) Key) map[Key][]Row {
+	groups := map[Key][]Row{}
+	for _, row := range rows {
+		key := getKey(row)
+		groups[key] = append(groups[key], row)
+	}
+	return groups
+}

@@ -57,3 +57,8 @@ func ClampOccurredAt(occurredAt *time.Time, previousEventAt, receivedAt time.Tim
 		return *occurredAt
 	}
 }
+
+// IsOverdueWithoutStart reports whether the task was due before today and nobody has started or declined it.
+func (t TaskState) IsOverdueWithoutStart(today civil.Date) bool {
+	return (t.Status == StatusAssigned || t.Status == StatusAccepted) && t.DueDate.Before(today)
+}
