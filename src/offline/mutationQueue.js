@@ -1,10 +1,11 @@
+import { createBackoff } from './backoff';
 import { MUTATION_TYPES } from './mutationTypes';
 import { sendMutation } from './sendMutation';
 
 const MAX_CONCURRENT_REQUEST_COUNT = 4;
-const INITIAL_BACKOFF_MS = 2_000;
-const MAX_BACKOFF_MS = 120_000;
 const PAYMENT_REQUIRED = 402;
+/** The backoff key of reading the table. Every other key is a turn's id. */
+const RESTORE_KEY = 'restore';
 
 /**
  * Sends one user's stored mutations: in order within a turn, and independently between turns.
@@ -15,11 +16,13 @@ const PAYMENT_REQUIRED = 402;
 export function createMutationQueue({ table, session, services, onChange, onAttempt }) {
   const unsavedMutationIds = new Set();
   const inFlightTurnIds = new Set();
-  const backoffTimersByTurnId = new Map();
-  const backoffDelaysByTurnId = new Map();
+  const backoff = createBackoff(sendNextMutations);
   const pausedMembershipIds = new Set();
   let userId = null;
+  let isRestored = true;
   let mutations = [];
+
+  const findMutation = (mutationId) => mutations.find((mutation) => mutation.id === mutationId);
 
   function setMutations(nextMutations) {
     mutations = nextMutations;
@@ -31,24 +34,44 @@ export function createMutationQueue({ table, session, services, onChange, onAtte
     setMutations(mutations.map((mutation) => (mutation.id === updated.id ? updated : mutation)));
   }
 
+  async function restoreMutations() {
+    const requestedUserId = userId;
+    const [result] = await Promise.allSettled([table.listMutations(requestedUserId)]);
+    if (isRestored || userId !== requestedUserId) {
+      return;
+    }
+    if (result.status === 'rejected') {
+      backoff.recordFailure(RESTORE_KEY);
+      return;
+    }
+    isRestored = true;
+    setMutations([...result.value.filter(({ id }) => !findMutation(id)), ...mutations]);
+    sendNextMutations();
+  }
+
   function isSendable(mutation) {
     return (
       mutation.state === 'pending' &&
       !unsavedMutationIds.has(mutation.id) &&
       !inFlightTurnIds.has(mutation.turnId) &&
-      !backoffTimersByTurnId.has(mutation.turnId) &&
+      !backoff.isWaiting(mutation.turnId) &&
       !pausedMembershipIds.has(mutation.membershipId) &&
       !MUTATION_TYPES[mutation.type].isBlocked?.(mutation, mutations)
     );
   }
 
   function sendNextMutations() {
+    // A new mutation must not overtake the stored ones.
+    if (!isRestored) {
+      restoreMutations();
+      return;
+    }
     for (const mutation of mutations) {
       if (inFlightTurnIds.size < MAX_CONCURRENT_REQUEST_COUNT && isSendable(mutation)) {
         inFlightTurnIds.add(mutation.turnId);
         attemptMutation(mutation)
           // The result could not be stored. The idempotency key makes another attempt safe.
-          .catch(() => startBackoff(mutation.turnId))
+          .catch(() => backoff.recordFailure(mutation.turnId))
           .finally(() => {
             inFlightTurnIds.delete(mutation.turnId);
             sendNextMutations();
@@ -60,7 +83,8 @@ export function createMutationQueue({ table, session, services, onChange, onAtte
   async function attemptMutation(mutation) {
     const result = await sendMutation(mutation, { session, services });
     await saveMutation(result);
-    if (result.userId === userId) {
+    // The user may have signed out, or dismissed the mutation, during the request.
+    if (findMutation(result.id)) {
       scheduleNextAttempt(result);
       onAttempt(result);
     }
@@ -71,46 +95,37 @@ export function createMutationQueue({ table, session, services, onChange, onAtte
 
   function scheduleNextAttempt({ state, error, turnId, membershipId }) {
     if (state !== 'pending') {
-      backoffDelaysByTurnId.delete(turnId);
+      backoff.recordSuccess(turnId);
     } else if (error.status === PAYMENT_REQUIRED) {
       pausedMembershipIds.add(membershipId);
     } else {
-      startBackoff(turnId);
+      backoff.recordFailure(turnId);
     }
-  }
-
-  function startBackoff(turnId) {
-    const delayMs = backoffDelaysByTurnId.get(turnId) ?? INITIAL_BACKOFF_MS;
-    backoffDelaysByTurnId.set(turnId, Math.min(delayMs * 2, MAX_BACKOFF_MS));
-    const timer = setTimeout(() => {
-      backoffTimersByTurnId.delete(turnId);
-      sendNextMutations();
-    }, delayMs);
-    backoffTimersByTurnId.set(turnId, timer);
   }
 
   /** Ends every backoff and pause. Concurrent calls send nothing twice. */
   function replayQueue() {
-    backoffTimersByTurnId.forEach((timer) => clearTimeout(timer));
-    backoffTimersByTurnId.clear();
+    backoff.resetAll();
     pausedMembershipIds.clear();
     sendNextMutations();
   }
 
-  const findMutation = (mutationId) => mutations.find((mutation) => mutation.id === mutationId);
+  /** Ends the pause that a 402 started. */
+  function resumeMembership(membershipId) {
+    pausedMembershipIds.delete(membershipId);
+    sendNextMutations();
+  }
 
   return {
     replayQueue,
+    resumeMembership,
 
     /** Switches to the mutations of `nextUserId`, or stops the queue when it is null. */
-    async loadQueue(nextUserId) {
+    loadQueue(nextUserId) {
       userId = nextUserId;
+      isRestored = nextUserId === null;
       setMutations([]);
-      const storedMutations = nextUserId ? await table.listMutations(nextUserId) : [];
-      if (userId === nextUserId) {
-        setMutations([...storedMutations.filter(({ id }) => !findMutation(id)), ...mutations]);
-        replayQueue();
-      }
+      replayQueue();
     },
 
     /** Shows the mutations at once, and resolves when they are stored. An id that is already queued is skipped. */
@@ -129,7 +144,8 @@ export function createMutationQueue({ table, session, services, onChange, onAtte
       } finally {
         added.forEach(({ id }) => unsavedMutationIds.delete(id));
       }
-      sendNextMutations();
+      // A paused queue makes one more attempt, so that the new action also shows the subscription prompt.
+      resumeMembership(added[0].membershipId);
     },
 
     async retryMutation(mutationId) {

@@ -21,6 +21,7 @@ export function createSession(services, onIdentityChange) {
   // Every refresh rotates the refresh token, so changes to the tokens must not overlap.
   const runSerially = createSerialExecutor();
   const grantsByMembershipId = new Map();
+  const refreshesByMembershipId = new Map();
   let identity = null;
   let refreshToken = null;
 
@@ -40,9 +41,9 @@ export function createSession(services, onIdentityChange) {
   }
 
   async function deleteTokens() {
+    await tokenStore.deleteTokens();
     grantsByMembershipId.clear();
     refreshToken = null;
-    await tokenStore.deleteTokens();
     setIdentity(null);
   }
 
@@ -53,12 +54,15 @@ export function createSession(services, onIdentityChange) {
     try {
       const data = { refresh_token: refreshToken, membership_id: membershipId };
       const response = await sendPublicRequest({ method: 'POST', url: '/auth/refresh', data });
+      if (!response.data.access_token) {
+        throw new ApiError(0, { code: 'network' });
+      }
       await saveTokens(response.data, { makeCurrent });
       return response.data.access_token;
     } catch (error) {
       if (error.code === 'unauthenticated') {
         await deleteTokens();
-      } else if (error.code === 'membership_inactive' && membershipId === identity.membershipId) {
+      } else if (error.code === 'membership_inactive' && membershipId === identity?.membershipId) {
         await refreshTokens(null, { makeCurrent: true });
       }
       throw error;
@@ -71,16 +75,19 @@ export function createSession(services, onIdentityChange) {
     return isValid ? grant.accessToken : null;
   }
 
-  /** Concurrent callers share one refresh: each looks for a valid token again once it holds the lock. */
+  /** Concurrent callers share one refresh, and also its failure, so that their timeouts do not add up. */
+  function shareRefresh(membershipId) {
+    if (!refreshesByMembershipId.has(membershipId)) {
+      const refresh = runSerially(() =>
+        refreshTokens(membershipId, { makeCurrent: membershipId === identity?.membershipId }),
+      ).finally(() => refreshesByMembershipId.delete(membershipId));
+      refreshesByMembershipId.set(membershipId, refresh);
+    }
+    return refreshesByMembershipId.get(membershipId);
+  }
+
   async function getAccessToken(membershipId = identity?.membershipId, refusedToken = null) {
-    return (
-      findValidToken(membershipId, refusedToken) ??
-      runSerially(
-        () =>
-          findValidToken(membershipId, refusedToken) ??
-          refreshTokens(membershipId, { makeCurrent: membershipId === identity?.membershipId }),
-      )
-    );
+    return findValidToken(membershipId, refusedToken) ?? shareRefresh(membershipId);
   }
 
   /** Sends `request` as `membershipId`, by default the current one. After a 401 it refreshes once. */
@@ -110,6 +117,12 @@ export function createSession(services, onIdentityChange) {
     setIdentity(grant?.identity ?? null);
   }
 
+  /** Continues as the user and membership of newly issued `tokens`. */
+  function startSession(tokens) {
+    grantsByMembershipId.clear();
+    return saveTokens(tokens, { makeCurrent: true });
+  }
+
   /** Does not wait for the server: when it is unreachable, the unused session expires there. */
   async function signOut() {
     const data = { refresh_token: refreshToken };
@@ -122,8 +135,7 @@ export function createSession(services, onIdentityChange) {
     sendRequest,
     getAccessToken,
     restoreSession,
-    /** Continues as the user and membership of newly issued `tokens`. */
-    startSession: (tokens) => runSerially(() => saveTokens(tokens, { makeCurrent: true })),
+    startSession: (tokens) => runSerially(() => startSession(tokens)),
     switchMembership: (membershipId) => runSerially(() => refreshTokens(membershipId, { makeCurrent: true })),
     signOut: () => runSerially(signOut),
   };

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { baseApi, listTurnTags } from './api/baseApi';
 import { connectionChanged } from './slices/connectionSlice';
+import { selectSession } from './slices/sessionSlice';
 import { restoreSettings } from './slices/settingsSlice';
 import { subscriptionPromptOpened } from './slices/subscriptionSlice';
 
@@ -52,9 +53,9 @@ export const startSynchronization =
 
 export const handleMutationAttempt =
   (mutation) =>
-  (dispatch, _getState, { connectionMonitor }) => {
+  (dispatch, getState, { connectionMonitor }) => {
     connectionMonitor.recordResult(mutation.error);
-    if (mutation.error?.code === 'plan_lapsed') {
+    if (mutation.error?.code === 'plan_lapsed' && mutation.membershipId === selectSession(getState()).membershipId) {
       dispatch(subscriptionPromptOpened());
     }
     if (mutation.state === 'pending') {

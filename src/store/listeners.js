@@ -10,12 +10,18 @@ export function createListeners(extra) {
   const { middleware, startListening } = createListenerMiddleware({ extra });
   startListening({ predicate: isSettledQuery, effect: updateCacheEntry });
   startListening({ predicate: detectSessionChange('userId'), effect: loadUserStorage });
-  startListening({ predicate: detectSessionChange('userId', 'membershipId'), effect: resetQueries });
+  startListening({ predicate: detectSessionChange('userId', 'membershipId', 'role'), effect: resetQueries });
+  startListening({ predicate: isWritableAccount, effect: resumeQueue });
   return middleware;
 }
 
 function isSettledQuery(action) {
   return (isFulfilled(action) || isRejectedWithValue(action)) && action.meta.arg?.type === 'query';
+}
+
+function isWritableAccount(action) {
+  const isAccount = isFulfilled(action) && action.meta.arg?.endpointName === 'getAccount';
+  return isAccount && action.payload.organization?.plan_status !== 'lapsed';
 }
 
 function detectSessionChange(...fields) {
@@ -42,13 +48,21 @@ async function updateCacheEntry({ meta }, { getState, extra: { cache } }) {
 async function loadUserStorage(_action, { getState, extra: { cache, mutationTable, queue } }) {
   const { userId } = selectSession(getState());
   const expiredUntil = Date.now() - (userId ? CACHE_RETENTION_MS : 0);
-  await Promise.all([
-    cache.deleteEntriesUntil(expiredUntil),
-    mutationTable.deleteMutationsSentUntil(expiredUntil),
-    queue.loadQueue(userId),
-  ]);
+  const deletions = [cache.deleteEntriesUntil(expiredUntil), mutationTable.deleteMutationsSentUntil(expiredUntil)];
+  queue.loadQueue(userId);
+  await Promise.all(deletions);
 }
 
-function resetQueries(_action, { dispatch }) {
+/** A new role in the same membership also empties the cache, which may hold what that role must not see. */
+async function resetQueries(_action, { dispatch, getState, getOriginalState, extra: { cache } }) {
+  const { membershipId } = selectSession(getState());
+  const isRoleChange = membershipId !== null && membershipId === selectSession(getOriginalState()).membershipId;
   dispatch(baseApi.util.resetApiState());
+  if (isRoleChange) {
+    await cache.deleteEntriesUntil(Date.now());
+  }
+}
+
+function resumeQueue(_action, { getState, extra: { queue } }) {
+  queue.resumeMembership(selectSession(getState()).membershipId);
 }

@@ -11,8 +11,10 @@ export const taskMutationTypes = {
       expectedStatus: payload.status === 'declined' ? 204 : 200,
     }),
 
-    isBlocked: ({ payload }, mutations) =>
-      requiresQueuedPhoto(payload) && !hasPhotoInStates(payload.taskId, ['sent'], mutations),
+    isBlocked(mutation, mutations) {
+      const states = listRequiredPhotos(mutation, mutations).map(({ state }) => state);
+      return !states.includes('sent') && (states.includes('pending') || states.includes('failed'));
+    },
   },
 
   /** payload: `{ taskId, category, reason }`. */
@@ -26,24 +28,17 @@ export const taskMutationTypes = {
   },
 };
 
-/** Returns whether `mutation` is a Finish that cannot be sent until the user adds another photo. */
-export function isMissingPhoto({ type, state, payload }, mutations) {
-  return (
-    type === 'updateTaskStatus' &&
-    state === 'pending' &&
-    requiresQueuedPhoto(payload) &&
-    !hasPhotoInStates(payload.taskId, ['pending', 'sent'], mutations)
-  );
+/** Returns the failed upload that holds `mutation`, if that is a Finish with no other photo sent or waiting. */
+export function findBlockingPhoto(mutation, mutations) {
+  const photos = listRequiredPhotos(mutation, mutations);
+  const hasUsablePhoto = photos.some(({ state }) => state === 'pending' || state === 'sent');
+  return hasUsablePhoto ? undefined : photos.find(({ state }) => state === 'failed');
 }
 
-export function filterTaskPhotoMutations(mutations, taskId) {
-  return mutations.filter(({ type, payload }) => type === 'uploadPhoto' && payload.ownerId === taskId);
-}
-
-function requiresQueuedPhoto({ status, hasUploadedPhoto }) {
-  return status === 'finished' && !hasUploadedPhoto;
-}
-
-function hasPhotoInStates(taskId, states, mutations) {
-  return filterTaskPhotoMutations(mutations, taskId).some(({ state }) => states.includes(state));
+/** Returns the uploads of which one has to reach the server before a pending Finish, and none for other mutations. */
+function listRequiredPhotos({ type, state, payload }, mutations) {
+  if (type !== 'updateTaskStatus' || state !== 'pending' || payload.status !== 'finished' || payload.hasUploadedPhoto) {
+    return [];
+  }
+  return mutations.filter((other) => other.type === 'uploadPhoto' && other.payload.ownerId === payload.taskId);
 }

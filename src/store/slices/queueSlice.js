@@ -26,6 +26,12 @@ const countInStates = (states) => (mutations) => mutations.filter(({ state }) =>
 export const selectPendingCount = createSelector(selectUserMutations, countInStates(['pending']));
 export const selectRefusedCount = createSelector(selectUserMutations, countInStates(['failed', 'rejected']));
 
+/** The error of the oldest mutation that is still pending after an attempt. */
+export const selectPendingError = createSelector(
+  selectUserMutations,
+  (mutations) => mutations.find(({ state, error }) => state === 'pending' && error)?.error,
+);
+
 /**
  * Returns the mutations to show on top of query data with `requestedAt`: those that the server had
  * not confirmed by then. The data may hold one already, so applying a mutation must be idempotent.
