@@ -148,10 +148,11 @@ export function createMutationQueue({ table, session, services, onChange, onAtte
       resumeMembership(added[0].membershipId);
     },
 
-    async retryMutation(mutationId) {
+    /** The server stores nothing for a failed mutation, so it may return with another `payload` under the same id. */
+    async retryMutation(mutationId, payload) {
       const mutation = findMutation(mutationId);
       if (mutation?.state === 'failed') {
-        await saveMutation({ ...mutation, state: 'pending', error: null });
+        await saveMutation({ ...mutation, payload: payload ?? mutation.payload, state: 'pending', error: null });
       }
       replayQueue();
     },

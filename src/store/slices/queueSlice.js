@@ -69,9 +69,9 @@ export const replayQueue =
     queue.replayQueue();
 
 export const retryMutation =
-  (mutationId) =>
+  (mutationId, payload) =>
   (_dispatch, _getState, { queue }) =>
-    queue.retryMutation(mutationId);
+    queue.retryMutation(mutationId, payload);
 
 export const dismissMutation =
   (mutationId) =>
