@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/common/Icon';
 import { useSession } from '../hooks/useSession';
+import { getUnreadCount, useListNotificationsInfiniteQuery } from '../store/api/notificationApi';
 import { useTheme } from '../theme/ThemeContext';
 import { typography } from '../theme/typography';
 import { listRoutes } from './routes';
@@ -11,6 +12,7 @@ import { listRoutes } from './routes';
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 58;
+const MAX_BADGE_COUNT = 99;
 const TAB_ICONS = {
   Portfolio: 'stats-chart',
   Board: 'albums',
@@ -26,6 +28,15 @@ export default function TabNavigator() {
   const { colors } = useTheme();
   const { role } = useSession();
   const insets = useSafeAreaInsets();
+  const { unreadCount } = useListNotificationsInfiniteQuery(undefined, {
+    selectFromResult: ({ data }) => ({ unreadCount: getUnreadCount(data) }),
+  });
+
+  const badgeOptions = {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadgeStyle: { fontSize: typography.caption.fontSize, fontWeight: typography.badge.fontWeight },
+    tabBarAccessibilityLabel: t('inbox.tabLabel', { unreadCount }),
+  };
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,
@@ -42,6 +53,7 @@ export default function TabNavigator() {
         color={focused ? 'text' : 'secondaryText'}
       />
     ),
+    ...(route.name === 'Inbox' && unreadCount > 0 && badgeOptions),
   });
 
   return (

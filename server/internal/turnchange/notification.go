@@ -13,6 +13,20 @@ import (
 	"turnstead/internal/optional"
 )
 
+// emailedEvents change who works where or when, so they must reach people who do not have the app open.
+var emailedEvents = []domain.NotificationEvent{
+	domain.EventTaskAssigned,
+	domain.EventTaskUnassigned,
+	domain.EventTaskDeclined,
+	domain.EventTaskReopened,
+	domain.EventTaskWithdrawn,
+	domain.EventTaskRescheduled,
+	domain.EventTaskReminder,
+	domain.EventPredecessorTasksFinished,
+	domain.EventTurnRescheduled,
+	domain.EventTurnCancelled,
+}
+
 type notification struct {
 	event   domain.NotificationEvent
 	taskID  *uuid.UUID
@@ -29,7 +43,9 @@ func (c *Change) NotifyUsers(userIDs []uuid.UUID, event domain.NotificationEvent
 	pending := notification{event: event, params: domain.Params{}, userIDs: recipientIDs}
 	if task != nil {
 		pending.taskID = &task.ID
-		pending.params = domain.Params{"trade": task.Trade, "due_date": task.DueDate, "status": task.Status}
+		pending.params = domain.Params{
+			"trade": task.Trade, "due_date": task.DueDate, "status": task.Status, "by_assignee": c.IsAssignedToActor(task),
+		}
 	}
 	maps.Copy(pending.params, params)
 	c.notifications = append(c.notifications, pending)
@@ -95,7 +111,7 @@ func (c *Change) notifyNextAssignee() {
 func (c *Change) saveNotifications(ctx context.Context) error {
 	var recipientIDs []uuid.UUID
 	for _, pending := range c.notifications {
-		err := c.Tx.InsertNotifications(ctx, db.InsertNotificationsParams{
+		err := c.Tx.CreateNotifications(ctx, db.CreateNotificationsParams{
 			UserIDs:      pending.userIDs,
 			PropertyID:   c.Turn.PropertyID,
 			TurnID:       c.Turn.ID,
@@ -104,6 +120,9 @@ func (c *Change) saveNotifications(ctx context.Context) error {
 			Params:       pending.params,
 			UnitNumber:   c.unitNumber,
 			PropertyName: c.propertyName,
+			TimeZone:     c.location.String(),
+			Managers:     c.ListManagerIDs(),
+			EmailPending: slices.Contains(emailedEvents, pending.event),
 		})
 		if err != nil {
 			return fmt.Errorf("insert %s notifications: %w", pending.event, err)
