@@ -41,7 +41,16 @@ export const {
       invalidatesTags: ['Property'],
     }),
     planTurns: build.query({
-      query: (data) => ({ method: 'POST', url: '/turn-plans', data }),
+      query: (request) => ({
+        method: 'POST',
+        url: '/turn-plans',
+        data: { ...request, tasks: request.tasks.map(convertDraftTask) },
+      }),
+      // With its key, a planned task still finds its row after the form has added or removed another.
+      transformResponse: (plan, _meta, request) => ({
+        ...plan,
+        tasks: request.tasks.map(({ key }, index) => ({ ...plan.tasks[index], key })),
+      }),
       providesTags: ['Property', 'Member', 'TurnList'],
     }),
     scheduleTurns: build.mutation({
@@ -50,3 +59,7 @@ export const {
     }),
   }),
 });
+
+function convertDraftTask({ trade, scope, working_day_offset, assignee_id, due_date }) {
+  return { trade, scope, working_day_offset, assignee_id, due_date };
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import PropertySchedulingForm from '../../components/planning/PropertySchedulingForm';
+import UnavailableFormScreen from '../../components/planning/UnavailableFormScreen';
+import { useGetDefaultAssigneesQuery } from '../../store/api/planningApi';
+import { useListPropertiesQuery } from '../../store/api/propertyApi';
+
+export default function PropertySchedulingScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { propertyId } = route.params;
+  const propertiesQuery = useListPropertiesQuery();
+  const assigneesQuery = useGetDefaultAssigneesQuery(propertyId);
+  const property = propertiesQuery.data?.items.find(({ id }) => id === propertyId);
+
+  if (!property || !assigneesQuery.data) {
+    return (
+      <UnavailableFormScreen
+        title={t('propertyScheduling.title')}
+        query={property ? assigneesQuery : propertiesQuery}
+      />
+    );
+  }
+  return (
+    <PropertySchedulingForm property={property} defaultAssignees={assigneesQuery.data} onSaved={navigation.goBack} />
+  );
+}
