@@ -1467,14 +1467,16 @@ components:
         fallback_assignee_ids: { $ref: '#/components/schemas/AssigneeIDsByTrade' }
     DraftTask:
       type: object
-      description: An omitted assignee_id or due_date is suggested. A null assignee_id leaves the task unassigned.
+      description: >-
+        An omitted assignee_id is suggested, and a null one leaves the task unassigned. An omitted or
+        null due_date is suggested.
       required: [trade, scope, working_day_offset]
       properties:
         trade: { $ref: '#/components/schemas/Trade' }
         scope: { $ref: '#/components/schemas/Scope' }
         working_day_offset: { $ref: '#/components/schemas/WorkingDayOffset' }
         assignee_id: { $ref: '#/components/schemas/ClearableID' }
-        due_date: { $ref: '#/components/schemas/Date' }
+        due_date: { $ref: '#/components/schemas/NullableDate' }
     TurnPlanRequest:
       type: object
       description: Without tasks, those of template_id are planned, or else those of the default template.
