@@ -6,6 +6,7 @@ import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../components/comm
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
 import PropertyCard from '../../components/property/PropertyCard';
+import { sortArchivedLast } from '../../components/property/sortArchivedLast';
 import { useListPropertiesQuery } from '../../store/api/propertyApi';
 
 export default function PropertiesScreen({ navigation }) {
@@ -14,16 +15,21 @@ export default function PropertiesScreen({ navigation }) {
   const addAction = { label: t('properties.add'), onPress: () => navigation.navigate('PropertyForm') };
 
   return (
-    <Screen title={t('properties.title')}>
+    <Screen
+      title={t('properties.title')}
+      actions={[
+        { icon: 'document-text-outline', label: t('setup.import'), onPress: () => navigation.navigate('Import') },
+      ]}
+    >
       <QueryContent query={propertiesQuery} skeletonShape="rows">
         {({ items }) => (
           <>
             <CardList
-              data={items}
+              data={sortArchivedLast(items)}
               renderItem={({ item }) => (
                 <PropertyCard
                   property={item}
-                  onPress={() => navigation.navigate('PropertyForm', { propertyId: item.id })}
+                  onPress={() => navigation.navigate('PropertyDetail', { propertyId: item.id })}
                 />
               )}
               ListEmptyComponent={

@@ -13,7 +13,10 @@ export default function PropertyFormScreen({ route, navigation }) {
   const propertiesQuery = useListPropertiesQuery(undefined, { skip: !propertyId });
   const property = propertiesQuery.data?.items.find(({ id }) => id === propertyId);
 
-  if (!propertyId || property) {
+  if (!propertyId) {
+    return <PropertyForm onSaved={({ id }) => navigation.replace('PropertyDetail', { propertyId: id })} />;
+  }
+  if (property) {
     return <PropertyForm property={property} onSaved={navigation.goBack} />;
   }
   return (

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createProperty } from '../../test/factories';
 import { renderScreen } from '../../test/render';
+import { createList } from '../../test/testServer';
 import PropertyFormScreen from './PropertyFormScreen';
 
 async function fillForm(responses) {
@@ -12,10 +13,23 @@ async function fillForm(responses) {
 
 const getSaveButton = () => screen.getByRole('button', { name: 'Save property' });
 
-it('closes after saving', async () => {
-  const { user, navigation } = await fillForm({ 'POST /properties': createProperty() });
+it('opens a new property after saving it', async () => {
+  const { user, navigationActions } = await fillForm({ 'POST /properties': createProperty() });
 
   await user.press(getSaveButton());
+
+  await waitFor(() =>
+    expect(navigationActions).toMatchObject([{ name: 'PropertyDetail', params: { propertyId: 'property-1' } }]),
+  );
+});
+
+it('closes after saving an edit', async () => {
+  const { user, navigation } = await renderScreen(PropertyFormScreen, {
+    params: { propertyId: 'property-1' },
+    responses: { 'GET /properties': createList([createProperty()]), 'PATCH /properties/property-1': createProperty() },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Save property' }));
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
 });
