@@ -14,3 +14,8 @@ export function addDays(date, dayCount) {
 export function countDays(startDate, endDate) {
   return parseDate(endDate).diff(parseDate(startDate), 'days');
 }
+
+/** Returns the Monday on or before `date`. */
+export function findMonday(date) {
+  return parseDate(date).startOf('isoWeek').format(DATE_FORMAT);
+}

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
+import { useListScorecardsQuery } from '../../store/api/portfolioApi';
 import { useListMembersQuery } from '../../store/api/teamApi';
 import { translateError } from '../../utils/errors';
+import { formatRate } from '../../utils/portfolio';
 import Avatar from '../common/Avatar';
 import Banner from '../common/Banner';
 import OptionRow from '../common/OptionRow';
@@ -22,6 +24,7 @@ export default function AssigneeSheet({ trade, assigneeId, isClearable = true, g
   const { t } = useTranslation();
   const { userId } = useSession();
   const membersQuery = useListMembersQuery();
+  const scorecards = useListScorecardsQuery().data?.items ?? [];
   const { submit, isSubmitting, error } = useSubmission(async (selectedId) => {
     await onSelect(selectedId);
     onClose();
@@ -31,6 +34,12 @@ export default function AssigneeSheet({ trade, assigneeId, isClearable = true, g
     disabled: isSubmitting,
     onPress: () => submit(optionId),
   });
+
+  function describeOnTimeRate(member) {
+    const { on_time_count: onTimeCount, finished_count: count } =
+      scorecards.find((scorecard) => scorecard.user_id === member.user_id) ?? {};
+    return count > 0 && t('portfolio.scorecards.onTimeRate', { rate: formatRate(onTimeCount, count), count });
+  }
 
   return (
     <Sheet
@@ -46,7 +55,9 @@ export default function AssigneeSheet({ trade, assigneeId, isClearable = true, g
               <OptionRow
                 key={member.user_id}
                 title={member.user_id === userId ? t('common.you') : member.name}
-                subtitle={[t(`roles.${member.role}`), getDetail?.(member)].filter(Boolean).join(' · ')}
+                subtitle={[t(`roles.${member.role}`), describeOnTimeRate(member), getDetail?.(member)]
+                  .filter(Boolean)
+                  .join(' · ')}
                 leading={<Avatar name={member.name} />}
                 {...getOptionProps(member.user_id)}
               />
