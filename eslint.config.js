@@ -17,6 +17,9 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }] },
   },
-  { files: ['**/*.config.js', 'dev/scripts/**', 'dev/bench/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.config.js', 'dev/scripts/**', 'dev/demo/**', 'dev/bench/**', 'e2e/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['**/*.test.js', 'src/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ]);

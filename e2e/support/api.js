@@ -1,51 +1,16 @@
 const { randomUUID } = require('node:crypto');
 
-const { API_URL, MAILBOX_URL } = require('./settings');
+const apiUser = require('../../dev/scripts/apiUser');
+const { addDays } = require('../../dev/scripts/dates');
+const { PREVIEW_PORTS } = require('./settings');
 
 function createEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
-function addDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * 86_400_000).toISOString().slice(0, 10);
-}
-
-async function listMessages(email) {
-  const response = await fetch(`${MAILBOX_URL}/?to=${encodeURIComponent(email)}`);
-  return response.json();
-}
-
-async function findSignInCode(email) {
-  const codes = (await listMessages(email)).map(({ text }) => text.match(/ (\d{6})\s/)?.[1]);
-  return codes.find(Boolean);
-}
-
-/** Signs a user in through the API. `user.send(method, path, body)` resolves with the response's JSON. */
-async function createUser(email = createEmail()) {
-  const user = {
-    email,
-    tokens: null,
-    async send(method, path, body) {
-      const isMultipart = body instanceof FormData;
-      const response = await fetch(API_URL + path, {
-        method,
-        headers: {
-          Authorization: `Bearer ${user.tokens?.access_token}`,
-          ...(!isMultipart && { 'Content-Type': 'application/json' }),
-        },
-        body: isMultipart ? body : JSON.stringify(body),
-      });
-      if (!response.ok) {
-        throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
-      }
-      return response.status === 204 ? null : response.json();
-    },
-  };
-  await user.send('POST', '/auth/code', { email });
-  user.tokens = await user.send('POST', '/auth/verify', { email, code: await findSignInCode(email) });
-  user.id = (await user.send('GET', '/me')).user.id;
-  return user;
-}
+const listMessages = (email) => apiUser.listMessages(PREVIEW_PORTS, email);
+const findSignInCode = (email) => apiUser.findSignInCode(PREVIEW_PORTS, email);
+const createUser = (email = createEmail()) => apiUser.signInUser(PREVIEW_PORTS, email);
 
 /** Creates an organization with Maple Court in Los Angeles and one member of each role. `vendor` does carpet. */
 async function createOrganization() {

@@ -8,5 +8,4 @@ module.exports = {
   PREVIEW_DATABASE_URL: getDatabaseUrl(`turnstead_e2e_${PREVIEW_PORTS.app}`),
   APP_URL: `http://127.0.0.1:${PREVIEW_PORTS.app}`,
   API_URL: `http://127.0.0.1:${PREVIEW_PORTS.api}`,
-  MAILBOX_URL: `http://127.0.0.1:${PREVIEW_PORTS.mailbox}`,
 };
