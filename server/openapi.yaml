@@ -84,6 +84,50 @@ paths:
           description: The signed-in user and the token's membership.
           content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
         default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateAccount
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountUpdate' } } }
+      responses:
+        '200':
+          description: The updated account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteAccount
+      description: >-
+        Erases the user's e-mail, name, phone and sessions, and deactivates their memberships. Each organization
+        of GET /me/successions needs a successor or, when it has no candidate, must be closed.
+      parameters:
+        - name: successor_membership_ids
+          in: query
+          description: The candidates who become a pm with all properties.
+          schema: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ID' } }
+        - name: closed_org_ids
+          in: query
+          description: The organizations that the user agrees to close.
+          schema: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ID' } }
+      responses:
+        '204':
+          description: The account is deleted.
+        default: { $ref: '#/components/responses/Failure' }
+  /me/memberships:
+    get:
+      operationId: listOwnMemberships
+      responses:
+        '200':
+          description: The user's active memberships.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MembershipSummaryList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/successions:
+    get:
+      operationId: listSuccessions
+      responses:
+        '200':
+          description: The organizations in which the user is the last pm with all properties.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SuccessionList' } } }
+        default: { $ref: '#/components/responses/Failure' }
   /organizations:
     post:
       operationId: createOrganization
@@ -96,6 +140,13 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Tokens' } } }
         default: { $ref: '#/components/responses/Failure' }
   /invites:
+    get:
+      operationId: listInvites
+      responses:
+        '200':
+          description: The pending invites that the caller could have created, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InviteList' } } }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createInvite
       requestBody:
@@ -117,6 +168,26 @@ paths:
           description: Tokens for the new membership.
           content: { application/json: { schema: { $ref: '#/components/schemas/Tokens' } } }
         default: { $ref: '#/components/responses/Failure' }
+  /invites/{id}:
+    delete:
+      operationId: revokeInvite
+      parameters: [{ $ref: '#/components/parameters/PathID' }]
+      responses:
+        '204':
+          description: The code no longer works.
+        default: { $ref: '#/components/responses/Failure' }
+  /invites/{id}/email:
+    post:
+      operationId: sendInviteEmail
+      parameters: [{ $ref: '#/components/parameters/PathID' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InviteEmailRequest' } } }
+      responses:
+        '200':
+          description: The invite, with the address to which it was sent.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
+        default: { $ref: '#/components/responses/Failure' }
   /members:
     get:
       operationId: listMembers
@@ -124,6 +195,52 @@ paths:
         '200':
           description: The organization's members, deactivated ones included.
           content: { application/json: { schema: { $ref: '#/components/schemas/MemberList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /members/{user_id}:
+    patch:
+      operationId: updateMember
+      description: >-
+        Deactivation unassigns the member's unfinished tasks. Deactivation, a lower role or fewer properties
+        revokes their unused invites.
+      parameters: [{ name: user_id, in: path, required: true, schema: { $ref: '#/components/schemas/ID' } }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MemberUpdate' } } }
+      responses:
+        '200':
+          description: The updated member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /members/{user_id}/tasks:
+    get:
+      operationId: listMemberTasks
+      parameters: [{ name: user_id, in: path, required: true, schema: { $ref: '#/components/schemas/ID' } }]
+      responses:
+        '200':
+          description: The member's unfinished tasks, which a deactivation would unassign.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberTaskList' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /billing:
+    get:
+      operationId: getSubscription
+      responses:
+        '200':
+          description: The organization's plan and who can renew it.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Subscription' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /billing/sync:
+    post:
+      operationId: syncSubscription
+      description: >-
+        For a pm only. Sets the plan status that the billing provider reports for the receipt. A server
+        without a billing provider refuses every call with billing_unavailable.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SubscriptionSyncRequest' } } }
+      responses:
+        '200':
+          description: The updated subscription.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Subscription' } } }
         default: { $ref: '#/components/responses/Failure' }
   /properties:
     get:
@@ -832,13 +949,26 @@ components:
         membership: { $ref: '#/components/schemas/Membership' }
     User:
       type: object
-      required: [id, email, display_name, phone, language]
+      required: [id, email, display_name, phone, language, email_work_updates, email_reminders, email_morning_summary]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         email: { type: string }
         display_name: { type: string }
         phone: { type: string }
         language: { $ref: '#/components/schemas/Language' }
+        email_work_updates: { type: boolean }
+        email_reminders: { type: boolean }
+        email_morning_summary: { type: boolean }
+    AccountUpdate:
+      type: object
+      properties:
+        display_name: { $ref: '#/components/schemas/Name' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        company: { type: string, maxLength: 100, description: Belongs to the token's membership. }
+        language: { $ref: '#/components/schemas/Language' }
+        email_work_updates: { type: boolean }
+        email_reminders: { type: boolean }
+        email_morning_summary: { type: boolean }
     Organization:
       type: object
       required: [id, name, plan_status, trial_ends_at]
@@ -855,6 +985,40 @@ components:
         trades: { $ref: '#/components/schemas/Trades' }
         company: { type: string }
         property_ids: { $ref: '#/components/schemas/PropertyIDs' }
+    MembershipSummary:
+      type: object
+      required: [id, org_name, role, open_task_count]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        org_name: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        open_task_count: { type: integer, description: The user's own unfinished tasks. }
+    MembershipSummaryList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MembershipSummary' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Succession:
+      type: object
+      required: [org_id, org_name, candidates]
+      properties:
+        org_id: { $ref: '#/components/schemas/ID' }
+        org_name: { type: string }
+        candidates: { type: array, items: { $ref: '#/components/schemas/SuccessorCandidate' } }
+    SuccessorCandidate:
+      type: object
+      required: [membership_id, display_name, role]
+      properties:
+        membership_id: { $ref: '#/components/schemas/ID' }
+        display_name: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+    SuccessionList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Succession' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
     NewOrganization:
       type: object
       required: [name, display_name]
@@ -870,7 +1034,7 @@ components:
         property_ids: { $ref: '#/components/schemas/PropertyIDs' }
     Invite:
       type: object
-      required: [id, code, role, trades, property_ids, expires_at]
+      required: [id, code, role, trades, property_ids, expires_at, email]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         code: { type: string }
@@ -878,6 +1042,19 @@ components:
         trades: { $ref: '#/components/schemas/Trades' }
         property_ids: { $ref: '#/components/schemas/PropertyIDs' }
         expires_at: { $ref: '#/components/schemas/Timestamp' }
+        email: { type: string, description: The last address to which the code was sent. Empty when there is none. }
+    InviteList:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    InviteEmailRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
     InviteRedemption:
       type: object
       required: [code, display_name]
@@ -887,7 +1064,7 @@ components:
         company: { type: string, maxLength: 100 }
     Member:
       type: object
-      required: [user_id, name, display_name, email, phone, role, trades, company, property_ids, daily_capacity, active]
+      required: [user_id, name, display_name, email, phone, role, trades, company, property_ids, daily_capacity, active, editable]
       properties:
         user_id: { $ref: '#/components/schemas/ID' }
         name:
@@ -902,12 +1079,72 @@ components:
         property_ids: { $ref: '#/components/schemas/PropertyIDs' }
         daily_capacity: { type: integer }
         active: { type: boolean }
+        editable: { type: boolean, description: Whether the caller may update this member. }
+    MemberUpdate:
+      type: object
+      description: The member keeps the properties that the caller does not manage, whatever property_ids holds.
+      properties:
+        role: { $ref: '#/components/schemas/Role' }
+        trades: { $ref: '#/components/schemas/Trades' }
+        property_ids: { $ref: '#/components/schemas/PropertyIDs' }
+        all_properties:
+          type: boolean
+          description: >-
+            True gives a pm every property and empties property_ids. Without it, an update that leaves a
+            limited pm with no property is refused.
+        company: { type: string, maxLength: 100 }
+        daily_capacity: { type: integer, minimum: 1, maximum: 99 }
+        active: { type: boolean }
     MemberList:
       type: object
       required: [items, next_cursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Member' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    MemberTask:
+      type: object
+      required: [id, turn_id, trade, status, due_date, unit_number, property_name]
+      properties:
+        id: { $ref: '#/components/schemas/ID' }
+        turn_id: { $ref: '#/components/schemas/ID' }
+        trade: { $ref: '#/components/schemas/Trade' }
+        status: { $ref: '#/components/schemas/TaskStatus' }
+        due_date: { $ref: '#/components/schemas/Date' }
+        unit_number: { type: string }
+        property_name: { type: string }
+    MemberTaskList:
+      type: object
+      required: [items, total_count]
+      properties:
+        items:
+          type: array
+          description: The first 50 by due date, at the caller's properties.
+          items: { $ref: '#/components/schemas/MemberTask' }
+        total_count: { type: integer, description: Counts the tasks at every property. }
+    Subscription:
+      type: object
+      required: [plan_status, trial_ends_at, trial_days_left, contacts, support_email]
+      properties:
+        plan_status: { $ref: '#/components/schemas/PlanStatus' }
+        trial_ends_at: { $ref: '#/components/schemas/Timestamp' }
+        trial_days_left: { type: integer, description: Rounded up. It is 0 unless plan_status is trial. }
+        contacts:
+          type: array
+          description: The active pms with all properties.
+          items: { $ref: '#/components/schemas/BillingContact' }
+        support_email: { type: string, description: Empty when the operator has set none. }
+    BillingContact:
+      type: object
+      required: [user_id, display_name, phone]
+      properties:
+        user_id: { $ref: '#/components/schemas/ID' }
+        display_name: { type: string }
+        phone: { type: string }
+    SubscriptionSyncRequest:
+      type: object
+      required: [receipt]
+      properties:
+        receipt: { type: string, maxLength: 100000 }
     TimeZone: { type: string, maxLength: 64, description: An IANA time zone name., example: America/Chicago }
     TargetDays: { type: integer, minimum: 1, maximum: 365 }
     Address: { type: string, maxLength: 200 }

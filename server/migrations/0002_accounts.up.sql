@@ -172,3 +172,16 @@ BEGIN
     ), '');
 END
 $$;
+
+-- The auth role cannot read tasks, and the organization switcher shows this count for each membership.
+CREATE FUNCTION count_unfinished_tasks(member_org_id uuid, member_user_id uuid) RETURNS integer
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path FROM CURRENT AS $$
+BEGIN
+    RETURN (
+        SELECT count(*) FROM tasks
+        WHERE org_id = member_org_id AND assignee_id = member_user_id AND status NOT IN ('finished', 'withdrawn')
+    );
+END
+$$;
+REVOKE EXECUTE ON FUNCTION count_unfinished_tasks FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION count_unfinished_tasks TO turnstead_auth, turnstead_system;

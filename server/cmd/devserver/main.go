@@ -15,6 +15,6 @@ func main() {
 		if err != nil {
 			return err
 		}
-		return app.Serve(ctx, settings, nil)
+		return app.Serve(ctx, settings, fakeReceiptVerifier{})
 	})
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"log/slog"
 	"math/big"
 	"strings"
 	"time"
@@ -34,8 +33,10 @@ var (
 	clientVerifyLimit = ratelimit.Limit{Name: "verify_client", MaxAttemptCount: 2000, Window: 15 * time.Minute}
 
 	errInvalidCode = apperror.NewInvalidField("code", "invalid_code", "That code is wrong or has expired.")
-	errMailFailed  = apperror.New(apperror.Unavailable, "mail_unavailable", "We could not send the e-mail. Try again.")
 )
+
+// ErrMailFailed reports that the SMTP server did not accept a message with a sign-in or invite code.
+var ErrMailFailed = apperror.New(apperror.Unavailable, "mail_unavailable", "We could not send the e-mail. Try again.")
 
 // Handler serves the /auth operations.
 type Handler struct {
@@ -64,8 +65,7 @@ func (h Handler) SendSignInCode(ctx context.Context, request api.SendSignInCodeR
 		return nil, fmt.Errorf("compose sign-in message: %w", err)
 	}
 	if err := h.MailSender.Send(ctx, message); err != nil {
-		slog.ErrorContext(ctx, "send sign-in message", "error", err)
-		return nil, errMailFailed
+		return nil, fmt.Errorf("send sign-in message: %w: %w", err, ErrMailFailed)
 	}
 	return api.SendSignInCode204Response{}, nil
 }

@@ -4,15 +4,17 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"strings"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
 	"turnstead/internal/api"
 	"turnstead/internal/apperror"
+	"turnstead/internal/auth"
 	"turnstead/internal/db"
 	"turnstead/internal/domain"
+	"turnstead/internal/mail"
 	"turnstead/internal/optional"
 	"turnstead/internal/ratelimit"
 )
@@ -25,31 +27,26 @@ const (
 	inviteAlphabet = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 )
 
-var (
-	userRedemptionLimit   = ratelimit.Limit{Name: "redeem_user", MaxAttemptCount: 20, Window: time.Hour}
-	clientRedemptionLimit = ratelimit.Limit{Name: "redeem_client", MaxAttemptCount: 1000, Window: 15 * time.Minute}
-
-	errInvalidInvite = apperror.NewInvalidField("code", "invalid_invite", "That invite code is wrong, used or expired.")
-	errAlreadyMember = apperror.New(apperror.Conflict, "already_member", "You already belong to this organization.")
-	errDeactivated   = apperror.New(
-		apperror.Conflict, "member_deactivated", "Your access was turned off. Ask a manager to reactivate you.")
-)
+var inviteEmailLimit = ratelimit.Limit{Name: "invite_email", MaxAttemptCount: 100, Window: 24 * time.Hour}
 
 // CreateInvite implements POST /invites.
 func (h Handler) CreateInvite(ctx context.Context, request api.CreateInviteRequestObject) (api.CreateInviteResponseObject, error) {
-	requested := grant{
-		role:        request.Body.Role,
-		trades:      optional.GetOr(request.Body.Trades, []domain.Trade{}),
-		propertyIDs: optional.GetOr(request.Body.PropertyIDs, []uuid.UUID{}),
-	}
+	requested := grant{role: request.Body.Role, propertyIDs: optional.GetOr(request.Body.PropertyIDs, []uuid.UUID{})}
+	trades := optional.GetOr(request.Body.Trades, []domain.Trade{})
 	invite, err := db.Write(ctx, h.Pool, db.Managers, func(tx *db.Tx) (api.Invite, error) {
-		if err := validateGrant(ctx, tx, requested); err != nil {
+		if err := lockTeam(ctx, tx); err != nil {
+			return api.Invite{}, err
+		}
+		if err := validateTrades(requested.role, trades); err != nil {
+			return api.Invite{}, err
+		}
+		if err := validateGrant(ctx, tx, grant{}, requested); err != nil {
 			return api.Invite{}, err
 		}
 		row, err := tx.CreateInvite(ctx, db.CreateInviteParams{
 			Code:        generateInviteCode(),
 			Role:        requested.role,
-			Trades:      requested.trades,
+			Trades:      trades,
 			PropertyIDs: requested.propertyIDs,
 			ExpiresAt:   tx.Now.Add(inviteLifetime),
 		})
@@ -58,52 +55,82 @@ func (h Handler) CreateInvite(ctx context.Context, request api.CreateInviteReque
 	return api.CreateInvite201JSONResponse(invite), err
 }
 
-// RedeemInvite implements POST /invites/redeem.
-func (h Handler) RedeemInvite(ctx context.Context, request api.RedeemInviteRequestObject) (api.RedeemInviteResponseObject, error) {
-	if err := clientRedemptionLimit.RecordClientAttempt(ctx, h.Pool); err != nil {
-		return nil, err
-	}
-	if err := userRedemptionLimit.RecordAttempt(ctx, h.Pool, db.GetCaller(ctx).UserID.String()); err != nil {
-		return nil, err
-	}
-	tokens, err := h.joinOrganization(ctx, request.Body.DisplayName, func(tx *db.Tx, userID uuid.UUID) (db.Membership, error) {
-		return redeemInvite(ctx, tx, userID, *request.Body)
+// ListInvites implements GET /invites. It omits an invite that exceeds the caller's own access,
+// because its code would give them that access under a second account.
+func (h Handler) ListInvites(ctx context.Context, _ api.ListInvitesRequestObject) (api.ListInvitesResponseObject, error) {
+	rows, err := db.Read(ctx, h.Pool, db.Managers, func(tx *db.Tx) ([]db.Invite, error) {
+		rows, err := tx.ListPendingInvites(ctx)
+		return slices.DeleteFunc(rows, func(row db.Invite) bool { return !canGrantInvite(tx.Actor, row) }), err
 	})
-	return api.RedeemInvite200JSONResponse(tokens), err
+	return api.ListInvites200JSONResponse{Items: db.ConvertRows(rows, convertInvite)}, err
 }
 
-// redeemInvite accepts a code again from the user who redeemed it, in case the first response was lost.
-func redeemInvite(ctx context.Context, tx *db.Tx, userID uuid.UUID, redemption api.InviteRedemption) (db.Membership, error) {
-	invite, err := tx.LockRedeemableInvite(ctx, db.LockRedeemableInviteParams{Code: normalizeInviteCode(redemption.Code), UserID: userID})
-	if db.IsNotFound(err) {
-		return db.Membership{}, errInvalidInvite
-	}
+// RevokeInvite implements DELETE /invites/{id}.
+func (h Handler) RevokeInvite(ctx context.Context, request api.RevokeInviteRequestObject) (api.RevokeInviteResponseObject, error) {
+	return api.RevokeInvite204Response{}, db.Execute(ctx, h.Pool, db.Managers, func(tx *db.Tx) error {
+		if _, err := lockPendingInvite(ctx, tx, request.ID); err != nil {
+			return err
+		}
+		return tx.RevokeInvite(ctx, request.ID)
+	})
+}
+
+// SendInviteEmail implements POST /invites/{id}/email. It holds no transaction while it waits for the SMTP server.
+func (h Handler) SendInviteEmail(ctx context.Context, request api.SendInviteEmailRequestObject) (api.SendInviteEmailResponseObject, error) {
+	email, err := mail.NormalizeAddress(request.Body.Email)
 	if err != nil {
-		return db.Membership{}, fmt.Errorf("lock invite: %w", err)
+		return nil, err
 	}
-
-	existing, err := tx.GetMembership(ctx, db.GetMembershipParams{OrgID: invite.OrgID, UserID: userID})
-	switch {
-	case db.IsNotFound(err):
-		return createInvitedMembership(ctx, tx, invite, userID, optional.GetTrimmed(redemption.Company))
-	case err != nil:
-		return db.Membership{}, fmt.Errorf("get membership of user %s: %w", userID, err)
-	case !existing.Active:
-		return db.Membership{}, errDeactivated
-	case invite.UsedBy == nil:
-		return db.Membership{}, errAlreadyMember
-	default:
-		return existing, nil
+	message, err := db.Read(ctx, h.Pool, db.Managers, func(tx *db.Tx) (mail.Message, error) {
+		if err := tx.RequireWritablePlan(); err != nil {
+			return mail.Message{}, err
+		}
+		return h.composeInviteMessage(ctx, tx, request.ID, email, optional.Get(request.Body.Language))
+	})
+	if err != nil {
+		return nil, err
 	}
+	if err := inviteEmailLimit.RecordAttempt(ctx, h.Pool, db.GetCaller(ctx).UserID.String()); err != nil {
+		return nil, err
+	}
+	if err := h.MailSender.Send(ctx, message); err != nil {
+		return nil, fmt.Errorf("send invite %s: %w: %w", request.ID, err, auth.ErrMailFailed)
+	}
+	invite, err := db.Write(ctx, h.Pool, db.Managers, func(tx *db.Tx) (api.Invite, error) {
+		row, err := tx.SetInviteEmail(ctx, db.SetInviteEmailParams{ID: request.ID, Email: email})
+		return convertInvite(row), err
+	})
+	return api.SendInviteEmail200JSONResponse(invite), err
 }
 
-func createInvitedMembership(ctx context.Context, tx *db.Tx, invite db.Invite, userID uuid.UUID, company string) (db.Membership, error) {
-	if err := tx.MarkInviteUsed(ctx, db.MarkInviteUsedParams{ID: invite.ID, UserID: userID}); err != nil {
-		return db.Membership{}, fmt.Errorf("mark invite %s used: %w", invite.ID, err)
+func (h Handler) composeInviteMessage(ctx context.Context, tx *db.Tx, inviteID uuid.UUID, email, language string) (mail.Message, error) {
+	invite, err := lockPendingInvite(ctx, tx, inviteID)
+	if err != nil {
+		return mail.Message{}, err
 	}
-	return tx.CreateMembership(ctx, db.CreateMembershipParams{
-		OrgID: invite.OrgID, UserID: userID, Role: invite.Role, Trades: invite.Trades, Company: company, PropertyIDs: invite.PropertyIDs,
+	sender, err := tx.GetInviteSender(ctx)
+	if err != nil {
+		return mail.Message{}, fmt.Errorf("get sender of invite %s: %w", inviteID, err)
+	}
+	return h.MailCatalog.ComposeMessage(email, language, "invite", map[string]any{
+		"sender": sender.DisplayName, "organization": sender.OrgName, "code": invite.Code,
 	})
+}
+
+// lockPendingInvite reports an invite that the actor could not have created as not found.
+func lockPendingInvite(ctx context.Context, tx *db.Tx, inviteID uuid.UUID) (db.Invite, error) {
+	invite, err := tx.LockPendingInvite(ctx, inviteID)
+	if err != nil {
+		return db.Invite{}, fmt.Errorf("lock invite %s: %w", inviteID, err)
+	}
+	if !canGrantInvite(tx.Actor, invite) {
+		return db.Invite{}, apperror.ErrNotFound
+	}
+	return invite, nil
+}
+
+func canGrantInvite(actor db.Actor, invite db.Invite) bool {
+	return getActorGrant(actor).includes(grant{role: invite.Role, propertyIDs: invite.PropertyIDs})
 }
 
 func generateInviteCode() string {
@@ -115,12 +142,14 @@ func generateInviteCode() string {
 	return string(code)
 }
 
-func normalizeInviteCode(input string) string {
-	return strings.ToUpper(strings.Join(strings.Fields(strings.ReplaceAll(input, "-", "")), ""))
-}
-
 func convertInvite(row db.Invite) api.Invite {
 	return api.Invite{
-		ID: row.ID, Code: row.Code, Role: row.Role, Trades: row.Trades, PropertyIDs: row.PropertyIDs, ExpiresAt: row.ExpiresAt,
+		ID:          row.ID,
+		Code:        row.Code,
+		Role:        row.Role,
+		Trades:      row.Trades,
+		PropertyIDs: row.PropertyIDs,
+		Email:       row.Email,
+		ExpiresAt:   row.ExpiresAt,
 	}
 }

@@ -5,18 +5,16 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
 	"turnstead/internal/api"
 	"turnstead/internal/auth"
+	"turnstead/internal/billing"
 	"turnstead/internal/db"
 	"turnstead/internal/domain"
 	"turnstead/internal/mail"
 )
-
-const trialDuration = 30 * 24 * time.Hour
 
 // Handler serves the organization, invite and member operations.
 type Handler struct {
@@ -61,7 +59,7 @@ func createOrganization(ctx context.Context, tx *db.Tx, userID uuid.UUID, name s
 	if !db.IsNotFound(err) {
 		return existing, err
 	}
-	orgID, err := tx.CreateOrganization(ctx, db.CreateOrganizationParams{Name: name, TrialEndsAt: tx.Now.Add(trialDuration)})
+	orgID, err := tx.CreateOrganization(ctx, db.CreateOrganizationParams{Name: name, TrialEndsAt: tx.Now.Add(billing.TrialDuration)})
 	if err != nil {
 		return db.Membership{}, fmt.Errorf("create organization: %w", err)
 	}
