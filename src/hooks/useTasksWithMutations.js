@@ -3,12 +3,14 @@ import { useSelector } from 'react-redux';
 
 import { filterUnconfirmedMutations, selectMutations } from '../store/slices/queueSlice';
 
-/** A queued status applies only on top of these statuses, so it never hides a later state of the server's. */
-const PREVIOUS_STATUSES = {
-  accepted: ['assigned'],
-  declined: ['assigned', 'accepted'],
-  started: ['assigned', 'accepted'],
-  finished: ['assigned', 'accepted', 'started'],
+/** The statuses that can follow each status. A worker takes one step at a time, and a manager may skip steps. */
+export const NEXT_STATUSES = {
+  assigned: ['accepted', 'started', 'finished', 'declined'],
+  accepted: ['started', 'finished', 'declined'],
+  started: ['finished'],
+  finished: [],
+  declined: [],
+  withdrawn: [],
 };
 
 /**
@@ -26,8 +28,9 @@ export function useTasksWithMutations(tasks, requestedAt) {
   }, [tasks, mutations, requestedAt]);
 }
 
+/** A queued status never hides a later one of the server's. */
 function applyStatus(task, { state, occurredAt, payload: { taskId, status, reason = '' } }) {
-  if (taskId !== task.id || !PREVIOUS_STATUSES[status].includes(task.status)) {
+  if (taskId !== task.id || !NEXT_STATUSES[task.status].includes(status)) {
     return task;
   }
   const statusFields = {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useIsQueueDelayed } from '../../hooks/useIsQueueDelayed';
 import { selectIsOnline } from '../../store/slices/connectionSlice';
-import { selectPendingCount, selectRefusedCount } from '../../store/slices/queueSlice';
+import { selectPendingCount, selectPendingError, selectRefusedCount } from '../../store/slices/queueSlice';
 import { contentColumn, radii, sizes, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import AppText from '../common/AppText';
@@ -12,28 +13,46 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
 export default function SyncPill() {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const isOnline = useSelector(selectIsOnline);
-  const pendingCount = useSelector(selectPendingCount);
-  const refusedCount = useSelector(selectRefusedCount);
+  const status = useSyncStatus();
 
-  if (isOnline && refusedCount === 0) {
+  if (!status) {
     return null;
   }
 
   return (
     <View style={styles.container}>
       <Touchable onPress={() => navigation.navigate('Sync')} style={[styles.pill, { backgroundColor: colors.text }]}>
-        <Icon name={isOnline ? 'alert-circle' : 'cloud-offline'} size={18} color="page" />
+        <Icon name={status.icon} size={18} color="page" />
         <AppText variant="metadata" color="page" style={styles.label}>
-          {isOnline ? t('sync.pill.refused', { count: refusedCount }) : t('sync.pill.offline', { count: pendingCount })}
+          {status.label}
         </AppText>
         <Icon name="chevron-forward" size={16} color="page" />
       </Touchable>
     </View>
   );
+}
+
+/** Returns the pill's `icon` and `label`, or null when there is nothing to report. */
+function useSyncStatus() {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const pendingCount = useSelector(selectPendingCount);
+  const refusedCount = useSelector(selectRefusedCount);
+  const hasError = useSelector((state) => Boolean(selectPendingError(state)));
+  const isDelayed = useIsQueueDelayed();
+
+  if (!isOnline) {
+    return { icon: 'cloud-offline', label: t('sync.pill.offline', { count: pendingCount }) };
+  }
+  if (refusedCount > 0) {
+    return { icon: 'alert-circle', label: t('sync.pill.refused', { count: refusedCount }) };
+  }
+  if (hasError) {
+    return { icon: 'time', label: t('sync.pill.waiting', { count: pendingCount }) };
+  }
+  return isDelayed ? { icon: 'cloud-upload', label: t('sync.pill.sending', { count: pendingCount }) } : null;
 }
 
 const styles = StyleSheet.create({

@@ -28,9 +28,11 @@ export const taskMutationTypes = {
   },
 };
 
-/** Returns the failed upload that holds `mutation`, if that is a Finish with no other photo sent or waiting. */
-export function findBlockingPhoto(mutation, mutations) {
-  const photos = listRequiredPhotos(mutation, mutations);
+/** Returns the failed upload that holds the Finish of the task `taskId`, unless another photo is sent or waiting. */
+export function findBlockingPhoto(mutations, taskId) {
+  const photos = mutations
+    .filter(({ payload }) => payload.taskId === taskId)
+    .flatMap((mutation) => listRequiredPhotos(mutation, mutations));
   const hasUsablePhoto = photos.some(({ state }) => state === 'pending' || state === 'sent');
   return hasUsablePhoto ? undefined : photos.find(({ state }) => state === 'failed');
 }

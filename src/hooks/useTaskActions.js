@@ -1,0 +1,63 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { enqueueTaskStatus } from '../store/taskStatus';
+import { showToast } from '../utils/toast';
+import { usePhotoCapture } from './usePhotoCapture';
+
+/**
+ * Holds the status actions of a screen's tasks, and the one sheet that they have open. The screen passes
+ * the result to TaskButtons and to TaskActionSheet.
+ */
+export function useTaskActions() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [sheet, setSheet] = useState(null);
+  // The context holds the task's fields, because Android may deliver the photo only after a restart.
+  const capture = usePhotoCapture('finishTask', (photos, task) => saveStatus(task, 'finished', { photos }));
+  const createContext = ({ id, turn_id, unit_number, trade }) => ({ id, turn_id, unit_number, trade });
+
+  const openSheet = (name, task) => setSheet({ name, task });
+  const closeSheet = () => setSheet(null);
+
+  /** Rejects when the phone cannot store the change. */
+  async function saveStatus(task, status, options) {
+    await dispatch(enqueueTaskStatus(task, status, options));
+    closeSheet();
+    Promise.allSettled([notificationAsync(NotificationFeedbackType.Success)]);
+    const message = t(`work.saved.${status}`, { number: task.unit_number });
+    // These two move the task out of sight, so they need a visible confirmation.
+    if (status === 'finished' || status === 'declined') {
+      showToast(message);
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }
+
+  /** Saves `status` at once, or opens the sheet that it needs first. */
+  function requestStatus(task, status) {
+    if (status === 'finished') {
+      openSheet('finish', task);
+    } else if (status === 'declined') {
+      openSheet('decline', task);
+    } else if (status === 'started' && task.today < task.move_out_date) {
+      openSheet('earlyStart', task);
+    } else {
+      saveStatus(task, status).catch(() => showToast(t('sync.storageFailed'), 'error'));
+    }
+  }
+
+  return {
+    sheet,
+    openSheet,
+    closeSheet,
+    saveStatus,
+    requestStatus,
+    capture,
+    finishWithCamera: (task) => capture.takePhoto(createContext(task)),
+    finishWithLibrary: (task) => capture.choosePhotos(createContext(task)),
+  };
+}
