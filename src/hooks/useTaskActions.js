@@ -1,4 +1,4 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -27,7 +27,7 @@ export function useTaskActions() {
   async function saveStatus(task, status, options) {
     await dispatch(enqueueTaskStatus(task, status, options));
     closeSheet();
-    Promise.allSettled([notificationAsync(NotificationFeedbackType.Success)]);
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     const message = t(`work.saved.${status}`, { number: task.unit_number });
     // These two move the task out of sight, so they need a visible confirmation.
     if (status === 'finished' || status === 'declined') {

@@ -1,4 +1,5 @@
 import { TRADE_ICONS } from '../../config/tasks';
+import { getItemLabel, getRoomLabel } from '../../utils/walkRooms';
 
 const DESCRIBERS = {
   updateTaskStatus: (t, { trade, status, reason }) => ({
@@ -34,6 +35,12 @@ const DESCRIBERS = {
 export function describeMutations(t, mutations) {
   const [{ type, payload }] = mutations;
   return DESCRIBERS[type](t, payload, mutations.length);
+}
+
+function describeWalkItem(t, { room, item, condition, note }) {
+  return [getRoomLabel(t, room), getItemLabel(t, item), t(`walk.conditions.${condition}`), note]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function getPunchUpdateKey({ done }) {

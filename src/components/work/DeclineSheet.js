@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import AppText from '../common/AppText';
-import FormField from '../common/FormField';
 import Sheet from '../common/Sheet';
 import SubmitButton from '../common/SubmitButton';
-import { formatTaskTitle, MAX_REASON_LENGTH } from './taskText';
+import ReasonField from '../turn/ReasonField';
+import { formatTaskTitle } from './taskText';
 
 export default function DeclineSheet({ task, actions, onClose }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export default function DeclineSheet({ task, actions, onClose }) {
       footer={<SubmitButton submission={submission} variant="danger" label={t('work.decline.confirm')} isQueued />}
     >
       <AppText color="secondaryText">{t('work.decline.message')}</AppText>
-      <FormField form={form} name="reason" label={t('work.decline.reason')} multiline maxLength={MAX_REASON_LENGTH} />
+      <ReasonField form={form} isRequired={false} />
     </Sheet>
   );
 }

@@ -10,7 +10,8 @@ import ChipField from '../common/ChipField';
 import FormField from '../common/FormField';
 import Sheet from '../common/Sheet';
 import SubmitButton from '../common/SubmitButton';
-import { formatTaskTitle, MAX_REASON_LENGTH } from './taskText';
+import ReasonField from '../turn/ReasonField';
+import { formatTaskTitle } from './taskText';
 
 const CATEGORIES = ['no_access', 'waiting_for_part', 'unit_not_ready', 'other'];
 
@@ -46,13 +47,10 @@ export default function ProblemSheet({ task, onClose }) {
         options={CATEGORIES.map((value) => ({ value, label: t(`blockerCategories.${value}`) }))}
         rules={{ required: t('work.problem.categoryRequired') }}
       />
-      <FormField
+      <ReasonField
         form={form}
-        name="reason"
         label={t(isReasonRequired ? 'work.problem.reason' : 'work.problem.optionalReason')}
         isRequired={isReasonRequired}
-        multiline
-        maxLength={MAX_REASON_LENGTH}
       />
       <Banner message={t('work.problem.effect')} />
     </Sheet>

@@ -1,8 +1,6 @@
 import { isUnfinished } from '../../config/tasks';
 import { countDays } from '../../utils/dates';
 
-export const MAX_REASON_LENGTH = 500;
-
 /** "Unit 312 · Maintenance" */
 export function formatTaskTitle(t, task) {
   return `${t('common.unit', { number: task.unit_number })} · ${t(`trades.${task.trade}`)}`;

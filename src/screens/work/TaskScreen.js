@@ -41,7 +41,7 @@ export default function TaskScreen({ route }) {
       title={task ? t('common.unit', { number: task.unit_number }) : t('work.task.title')}
       footer={renderFooter()}
     >
-      <QueryContent query={taskQuery} skeletonShape="detail" noAccessTitle={noAccessTitle}>
+      <QueryContent query={taskQuery} skeletonShape="summary" noAccessTitle={noAccessTitle}>
         {() =>
           isOwn || isManager ? (
             <TaskContent key={task.id} task={task} actions={actions} onRefresh={taskQuery.refetch} />
