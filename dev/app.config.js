@@ -1,3 +1,14 @@
 const { expo } = require('../app.json');
 
-module.exports = { ...expo, platforms: [...expo.platforms, 'web'], web: { output: 'single' } };
+// The icons, permissions and plugins of app.json apply only to native builds, which use the root entry.
+const { name, slug, version, scheme, userInterfaceStyle, platforms } = expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: [...platforms, 'web'],
+  web: { output: 'single' },
+};

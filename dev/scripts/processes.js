@@ -23,9 +23,9 @@ async function runProcess(command, args, options) {
   }
 }
 
-/** Runs the Expo CLI on the dev entry. */
-function runExpo(args) {
-  return runProcess(process.execPath, [EXPO_CLI_PATH, ...args], { cwd: path.join(ROOT_DIRECTORY, 'dev') });
+/** Runs the Expo CLI on the dev entry, unless `options.cwd` names another project. */
+function runExpo(args, options) {
+  return runProcess(process.execPath, [EXPO_CLI_PATH, ...args], { cwd: path.join(ROOT_DIRECTORY, 'dev'), ...options });
 }
 
 /** Runs a script's `main`. A failure prints one message, and a signal ends the script with its children. */
