@@ -17,7 +17,7 @@ func ListByTurns(ctx context.Context, tx *db.Tx, turnIDs []uuid.UUID) ([]api.Pun
 	if err != nil {
 		return nil, fmt.Errorf("list punch items of %d turns: %w", len(turnIDs), err)
 	}
-	photosByItem, err := photo.ListByOwner(ctx, tx, db.ConvertRows(rows, func(row db.ListPunchItemsRow) uuid.UUID { return row.PunchItem.ID }))
+	photosByItem, err := listPhotosByItem(ctx, tx, rows)
 	if err != nil {
 		return nil, err
 	}
@@ -37,4 +37,26 @@ func ListByTurns(ctx context.Context, tx *db.Tx, turnIDs []uuid.UUID) ([]api.Pun
 			Photos:         photosByItem[item.ID],
 		}
 	}), nil
+}
+
+// listPhotosByItem returns each item's photos, starting with those of its walk item.
+func listPhotosByItem(ctx context.Context, tx *db.Tx, rows []db.ListPunchItemsRow) (map[uuid.UUID][]api.Photo, error) {
+	var itemIDs, walkPhotoIDs []uuid.UUID
+	for _, row := range rows {
+		itemIDs = append(itemIDs, row.PunchItem.ID)
+		walkPhotoIDs = append(walkPhotoIDs, row.PunchItem.WalkPhotoIds...)
+	}
+	photosByItem, err := photo.ListByOwner(ctx, tx, itemIDs)
+	if err != nil {
+		return nil, err
+	}
+	walkPhotosByID, err := photo.ListByIDs(ctx, tx, walkPhotoIDs)
+	if err != nil {
+		return nil, err
+	}
+	for _, row := range rows {
+		item := row.PunchItem
+		photosByItem[item.ID] = append(photo.SelectByIDs(walkPhotosByID, item.WalkPhotoIds), photosByItem[item.ID]...)
+	}
+	return photosByItem, nil
 }

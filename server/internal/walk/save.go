@@ -73,7 +73,7 @@ func saveWalk(ctx context.Context, change *turnchange.Change, walkID uuid.UUID, 
 	if !change.Turn.Stage.IsClosed() {
 		punchItems = listPunchItems(input.Items)
 	}
-	params := domain.Params{"walk_id": walkID, "walk_kind": row.Kind, "punch_item_count": len(punchItems)}
+	params := domain.Params{"walk_id": walkID, "walk_kind": row.Kind, "count": len(punchItems)}
 	return turnchange.Entry{Kind: domain.AuditWalk, Code: "walk_saved", Params: params}, punch.AddItems(ctx, change, punchItems)
 }
 

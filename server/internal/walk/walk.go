@@ -87,19 +87,9 @@ func loadWalks(ctx context.Context, tx *db.Tx, filter db.ListWalksParams) ([]api
 	if err != nil {
 		return nil, fmt.Errorf("list walks of turn %s: %w", filter.TurnID, err)
 	}
-	walkIDs := db.ConvertRows(rows, func(row db.ListWalksRow) uuid.UUID { return row.ID })
-	itemRows, err := tx.ListWalkItems(ctx, walkIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list items of %d walks: %w", len(walkIDs), err)
-	}
-	photosByWalk, err := photo.ListByOwner(ctx, tx, walkIDs)
+	itemsByWalk, err := listItemsByWalk(ctx, tx, db.ConvertRows(rows, func(row db.ListWalksRow) uuid.UUID { return row.ID }))
 	if err != nil {
 		return nil, err
-	}
-
-	itemsByWalk := map[uuid.UUID][]db.WalkItem{}
-	for _, item := range itemRows {
-		itemsByWalk[item.WalkID] = append(itemsByWalk[item.WalkID], item)
 	}
 	return db.ConvertRows(rows, func(row db.ListWalksRow) api.Walk {
 		return api.Walk{
@@ -109,31 +99,36 @@ func loadWalks(ctx context.Context, tx *db.Tx, filter db.ListWalksParams) ([]api
 			WalkedBy:     row.WalkedBy,
 			WalkedByName: row.WalkedByName,
 			WalkedAt:     row.WalkedAt,
-			Items:        convertItems(itemsByWalk[row.ID], photosByWalk[row.ID]),
+			Items:        append([]api.WalkItem{}, itemsByWalk[row.ID]...),
 		}
 	}), nil
 }
 
-func convertItems(rows []db.WalkItem, walkPhotos []api.Photo) []api.WalkItem {
-	photosByID := make(map[uuid.UUID]api.Photo, len(walkPhotos))
-	for _, walkPhoto := range walkPhotos {
-		photosByID[walkPhoto.ID] = walkPhoto
+func listItemsByWalk(ctx context.Context, tx *db.Tx, walkIDs []uuid.UUID) (map[uuid.UUID][]api.WalkItem, error) {
+	rows, err := tx.ListWalkItems(ctx, walkIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list items of %d walks: %w", len(walkIDs), err)
 	}
-	return db.ConvertRows(rows, func(row db.WalkItem) api.WalkItem {
-		photos := []api.Photo{}
-		for _, photoID := range row.PhotoIds {
-			if uploaded, ok := photosByID[photoID]; ok {
-				photos = append(photos, uploaded)
-			}
-		}
-		return api.WalkItem{
+	var photoIDs []uuid.UUID
+	for _, row := range rows {
+		photoIDs = append(photoIDs, row.PhotoIds...)
+	}
+	photosByID, err := photo.ListByIDs(ctx, tx, photoIDs)
+	if err != nil {
+		return nil, err
+	}
+
+	itemsByWalk := make(map[uuid.UUID][]api.WalkItem, len(walkIDs))
+	for _, row := range rows {
+		itemsByWalk[row.WalkID] = append(itemsByWalk[row.WalkID], api.WalkItem{
 			Room:           row.Room,
 			Item:           row.Item,
 			Condition:      row.Condition,
 			Note:           row.Note,
 			ResidentDamage: row.ResidentDamage,
 			PhotoIDs:       row.PhotoIds,
-			Photos:         photos,
-		}
-	})
+			Photos:         photo.SelectByIDs(photosByID, row.PhotoIds),
+		})
+	}
+	return itemsByWalk, nil
 }
