@@ -1,4 +1,5 @@
 import { resizeImage } from '../../src/services/photoFiles';
+import { downloadBlob } from './download';
 
 /** Keeps the photos in the browser's cache storage, which survives a reload. */
 export function createBrowserPhotoFiles() {
@@ -22,5 +23,12 @@ export function createBrowserPhotoFiles() {
     getUploadPart: readBlob,
 
     deletePhoto: async (fileName) => (await openCache()).delete(`/${fileName}`),
+
+    async downloadDataUri(url, headers) {
+      const reader = new FileReader();
+      reader.readAsDataURL(await downloadBlob(url, headers));
+      await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+      return reader.result;
+    },
   };
 }

@@ -67,7 +67,7 @@ schemas:
   TurnReport:
     type: object
     description: A former resident may receive the report, so it holds no money, lease date, blocker or note.
-    required: [organization_name, property_name, address, time_zone, today, unit_number, floor_plan, stage, move_out_date, ready_at, tasks, punch_items]
+    required: [organization_name, property_name, address, time_zone, today, unit_number, floor_plan, move_out_date, ready_at, photo_count, tasks, punch_items]
     properties:
       organization_name: { type: string }
       property_name: { type: string }
@@ -76,9 +76,9 @@ schemas:
       today: { $ref: '#/components/schemas/Date' }
       unit_number: { type: string }
       floor_plan: { type: string }
-      stage: { $ref: '#/components/schemas/Stage' }
       move_out_date: { $ref: '#/components/schemas/Date' }
       ready_at: { $ref: '#/components/schemas/NullableTimestamp' }
+      photo_count: { type: integer, description: The number of photos in the turn's archive. }
       tasks: { type: array, description: Without withdrawn tasks., items: { $ref: '#/components/schemas/ReportTask' } }
       punch_items: { type: array, items: { $ref: '#/components/schemas/ReportPunchItem' } }
   ReportTask:

@@ -69,6 +69,22 @@ export function renderTiles(tiles) {
   </div>`;
 }
 
+/** Each of `rows` is a list of cells, which are text or `html` results. */
+export function renderTable(headings, rows) {
+  const renderRow = (cells) =>
+    html`<tr>
+      ${cells}
+    </tr>`;
+  return html`<table>
+    <thead>
+      ${renderRow(headings.map((heading) => html`<th>${heading}</th>`))}
+    </thead>
+    <tbody>
+      ${rows.map((cells) => renderRow(cells.map((cell) => html`<td>${cell}</td>`)))}
+    </tbody>
+  </table>`;
+}
+
 export function renderBadge(label, tone) {
   return html`<span class="badge ${tone}">${label}</span>`;
 }

@@ -1,5 +1,8 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { downloadToCache } from './download';
 
 const DIRECTORY_NAME = 'photos';
 const MAX_SIDE_PIXELS = 2048;
@@ -34,6 +37,14 @@ export function createPhotoFiles() {
       if (file.exists) {
         file.delete();
       }
+    },
+
+    /** Resolves with the server's JPEG at `url` as a data URI, which a printed document can show. */
+    async downloadDataUri(url, headers) {
+      const file = await downloadToCache(url, headers, `${randomUUID()}.jpg`);
+      const content = await file.base64();
+      file.delete();
+      return `data:image/jpeg;base64,${content}`;
     },
   };
 }

@@ -34,9 +34,9 @@ func (h Handler) GetTurnReport(ctx context.Context, request api.GetTurnReportReq
 			Today:            turn.Today,
 			UnitNumber:       turn.UnitNumber,
 			FloorPlan:        turn.FloorPlan,
-			Stage:            turn.Stage,
 			MoveOutDate:      turn.MoveOutDate,
 			ReadyAt:          turn.ReadyAt,
+			PhotoCount:       turn.PhotoCount,
 			Tasks:            tasks,
 			PunchItems:       punchItems,
 		}, err

@@ -6,6 +6,7 @@ export function createTestPhotoFiles() {
   return {
     fileNames,
     getUri,
+    downloadDataUri: jest.fn(async () => 'data:image/jpeg;base64,AAAA'),
     getUploadPart: async (fileName) => (fileNames.has(fileName) ? getUri(fileName) : null),
 
     async savePhoto(_sourceUri, fileName) {

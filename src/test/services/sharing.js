@@ -1,3 +1,3 @@
 export function createTestSharing() {
-  return { shareText: jest.fn() };
+  return { shareText: jest.fn(), shareDownload: jest.fn() };
 }

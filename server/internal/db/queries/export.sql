@@ -78,7 +78,8 @@ ORDER BY length(number), lower(number);
 SELECT
     organizations.name AS organization_name, properties.name AS property_name, properties.address, properties.time_zone,
     get_local_date(get_current_time(), properties.time_zone)::date AS today,
-    units.number AS unit_number, units.floor_plan, turns.stage, turns.move_out_date, turns.ready_at
+    units.number AS unit_number, units.floor_plan, turns.move_out_date, turns.ready_at,
+    (SELECT count(*) FROM photos WHERE photos.turn_id = turns.id)::integer AS photo_count
 FROM turns
 JOIN organizations ON organizations.id = turns.org_id
 JOIN properties ON properties.id = turns.property_id
