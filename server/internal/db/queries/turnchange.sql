@@ -77,9 +77,3 @@ WHERE punch_items.turn_id = @turn_id AND punch_items.trade = @trade AND punch_it
 -- name: InsertAuditEntry :exec
 INSERT INTO audit_entries (id, property_id, turn_id, task_id, kind, code, params, body, retracted_entry_id, occurred_at)
 VALUES (@id, @property_id, @turn_id, @task_id, @kind, @code, @params, @body, @retracted_entry_id, @occurred_at);
-
--- name: InsertNotifications :exec
-INSERT INTO notifications (user_id, property_id, turn_id, task_id, event, params, unit_number, property_name)
-SELECT memberships.user_id, @property_id, @turn_id, @task_id, @event, @params, @unit_number, @property_name
-FROM memberships
-WHERE memberships.user_id = ANY (@user_ids::uuid[]) AND memberships.active;
