@@ -62,8 +62,8 @@ func updateMember(ctx context.Context, tx *db.Tx, userID uuid.UUID, update api.M
 		return err
 	}
 	// An empty list means all properties, so removing the last one would widen the member's access.
-	gainsAllProperties := getMembershipGrant(updated).hasAllProperties() && !getMembershipGrant(current).hasAllProperties()
-	if gainsAllProperties && !optional.Get(update.AllProperties) {
+	expectsAllProperties := optional.GetOr(update.AllProperties, getMembershipGrant(current).hasAllProperties())
+	if getMembershipGrant(updated).hasAllProperties() && !expectsAllProperties {
 		return errPropertyRequired
 	}
 	if err := saveMembership(ctx, tx, current, updated); err != nil {

@@ -7,17 +7,19 @@ import { useRedeemInviteMutation } from '../../store/api/authApi';
 import { startSession } from '../../store/slices/sessionSlice';
 import FormField from '../common/FormField';
 import SubmitButton from '../common/SubmitButton';
+import CompanyField from '../team/CompanyField';
 import DisplayNameField from './DisplayNameField';
 
 /** Redeems an invite and continues in its organization. */
-export default function InviteCodeForm({ displayName = '' }) {
+export default function InviteCodeForm({ displayName = '', onJoined }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [redeemInvite] = useRedeemInviteMutation();
   const form = useForm({ defaultValues: { code: '', display_name: displayName, company: '' } });
-  const submission = useFormSubmission(form, async (values) =>
-    dispatch(startSession(await redeemInvite(values).unwrap())),
-  );
+  const submission = useFormSubmission(form, async (values) => {
+    await dispatch(startSession(await redeemInvite(values).unwrap()));
+    onJoined?.();
+  });
 
   return (
     <>
@@ -31,14 +33,7 @@ export default function InviteCodeForm({ displayName = '' }) {
         autoCorrect={false}
       />
       <DisplayNameField form={form} />
-      <FormField
-        form={form}
-        name="company"
-        label={t('auth.join.company')}
-        maxLength={100}
-        autoComplete="organization"
-        autoCapitalize="words"
-      />
+      <CompanyField form={form} label={t('auth.join.company')} autoComplete="organization" />
       <SubmitButton submission={submission} label={t('auth.join.submit')} />
     </>
   );

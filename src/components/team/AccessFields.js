@@ -19,7 +19,7 @@ export function grantsAllProperties({ role, all_properties: isAllPropertiesOn })
 }
 
 /** The fields `role`, `trades`, `all_properties` and `property_ids` of an invite or a member. */
-export default function AccessFields({ form, properties }) {
+export default function AccessFields({ form, properties, isInvite = false }) {
   const { t } = useTranslation();
   const { role: ownRole } = useSession();
   const { data: account } = useGetAccountQuery();
@@ -27,7 +27,8 @@ export default function AccessFields({ form, properties }) {
   const { role } = values;
   const isWorker = WORKER_ROLES.includes(role);
   const canGrantAllProperties = role === 'pm' && account?.membership.property_ids.length === 0;
-  const needsProperty = role === 'pm' || (role === 'sm' && properties.length > 0);
+  // A member may keep properties that this user cannot see, so the server checks an edit.
+  const needsProperty = isInvite && (role === 'pm' || (role === 'sm' && properties.length > 0));
 
   return (
     <>
@@ -62,7 +63,7 @@ export default function AccessFields({ form, properties }) {
           />
         </ListGroup>
       )}
-      {!grantsAllProperties(values) && (needsProperty || properties.length > 0) && (
+      {!grantsAllProperties(values) && (role === 'pm' || properties.length > 0) && (
         <FormField
           as={PropertiesField}
           form={form}

@@ -35,7 +35,7 @@ export default function InviteForm({ properties, onCreated }) {
       submission={submission}
       submitLabel={t('team.invite.create')}
     >
-      <AccessFields form={form} properties={properties} />
+      <AccessFields isInvite form={form} properties={properties} />
     </FormScreen>
   );
 }

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
+import SessionActions from '../../components/account/SessionActions';
 import AuthLayout from '../../components/auth/AuthLayout';
 import InviteCodeForm from '../../components/auth/InviteCodeForm';
 import OrganizationStep from '../../components/auth/OrganizationStep';
 import Button from '../../components/common/Button';
-import { signOut } from '../../store/slices/sessionSlice';
 
 /** Shown to a signed-in user who has no active membership. */
 export default function JoinScreen() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const [isCreating, setIsCreating] = useState(false);
 
   if (isCreating) {
@@ -24,7 +22,7 @@ export default function JoinScreen() {
       footer={
         <>
           <Button variant="tinted" label={t('auth.organization.title')} onPress={() => setIsCreating(true)} />
-          <Button variant="link" label={t('common.signOut')} onPress={() => dispatch(signOut())} />
+          <SessionActions signOutVariant="link" />
         </>
       }
     >

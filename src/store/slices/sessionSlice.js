@@ -24,3 +24,9 @@ export const signOut =
   () =>
   (_dispatch, _getState, { session }) =>
     session.signOut();
+
+/** Continues as `membershipId`, with the role that the server now has for it. */
+export const switchMembership =
+  (membershipId) =>
+  (_dispatch, _getState, { session }) =>
+    session.switchMembership(membershipId);

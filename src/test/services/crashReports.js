@@ -1,3 +1,3 @@
 export function createTestCrashReports() {
-  return {};
+  return { setIdentity: jest.fn(), reportError: jest.fn() };
 }

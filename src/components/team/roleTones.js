@@ -1,0 +1,1 @@
+export const ROLE_TONES = { pm: 'violet', sm: 'blue', tech: 'green', vendor: 'amber' };
