@@ -122,6 +122,14 @@ func TestRemovingLimitedManagersLastPropertyIsRefused(t *testing.T) {
 		RequireError(http.StatusBadRequest, "property_required")
 }
 
+func TestLimitingManagerNeedsProperty(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+
+	org.PM.UpdateMember(org.AddUnlimitedManager(), apitest.Body{"all_properties": false}).
+		RequireError(http.StatusBadRequest, "property_required")
+}
+
 func TestLastUnlimitedManagerKeepsAccess(t *testing.T) {
 	t.Parallel()
 	org := apitest.NewServer(t).CreateOrganization()

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useSubmission } from '../../hooks/useSubmission';
 import { useGetBillingStatusQuery, useRunBillingActionMutation } from '../../store/api/billingApi';
+import { selectIsOnline } from '../../store/slices/connectionSlice';
 import { composeEmail } from '../../utils/email';
 import { showToast } from '../../utils/toast';
 import Banner from '../common/Banner';
@@ -13,6 +15,7 @@ const ACTION_BY_PLAN_STATUS = { trial: 'startPlan', active: 'manage', past_due: 
 /** Starts, manages or restores the plan. Where nothing can be bought, it shows the support contact instead. */
 export default function PurchaseActions({ planStatus, supportEmail }) {
   const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
   const { data: billingStatus } = useGetBillingStatusQuery(planStatus);
   const [runBillingAction, lastAction] = useRunBillingActionMutation();
 
@@ -46,12 +49,14 @@ export default function PurchaseActions({ planStatus, supportEmail }) {
         disabled={restoration.isSubmitting}
       />
       {hasNothingToRestore && <Banner message={t('subscription.nothingToRestore')} />}
-      <SubmitButton
-        submission={restoration}
-        variant="link"
-        label={t('subscription.restore')}
-        disabled={purchase.isSubmitting}
-      />
+      {isOnline && (
+        <SubmitButton
+          submission={restoration}
+          variant="link"
+          label={t('subscription.restore')}
+          disabled={purchase.isSubmitting}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WORKER_ROLES } from '../../config/roles';
@@ -24,13 +24,21 @@ export default function MemberForm({ member, properties, onSaved }) {
       daily_capacity: String(member.daily_capacity),
     },
   });
+  const { dirtyFields } = useFormState({ control: form.control });
   const role = useWatch({ control: form.control, name: 'role' });
 
   const submission = useFormSubmission(form, async (values) => {
-    const data = {
-      ...values,
+    const access = {
+      role: values.role,
       trades: WORKER_ROLES.includes(values.role) ? values.trades : [],
       all_properties: grantsAllProperties(values),
+      property_ids: values.property_ids,
+    };
+    // Access that was not edited stays out of the request, so it cannot undo another manager's change.
+    const isAccessEdited = Object.keys(access).some((name) => dirtyFields[name]);
+    const data = {
+      ...(isAccessEdited && access),
+      company: values.company,
       daily_capacity: Number(values.daily_capacity),
     };
     await updateMember({ userId: member.user_id, data }).unwrap();
