@@ -1,5 +1,6 @@
 import { ApiError } from '../services/httpClient';
-import { createIdempotentResponder, createNoteInput, installFakeClock, runEventLoop } from '../test/queue';
+import { createNoteInput } from '../test/mutationInputs';
+import { createIdempotentResponder, installFakeClock, runEventLoop } from '../test/queue';
 import { createTestDatabase } from '../test/services/database';
 import { createDatabase } from './database';
 import { createMutationQueue } from './mutationQueue';

@@ -4,7 +4,8 @@ import { dismissMutation, replayQueue, retryMutation } from '../store/slices/que
 import { selectSession, startSession } from '../store/slices/sessionSlice';
 import { selectIsSubscriptionPromptOpen } from '../store/slices/subscriptionSlice';
 import { createAccount, createTokens } from '../test/factories';
-import { createNoteInput, installFakeClock, launchApp, launchSignedInApp, runEventLoop } from '../test/queue';
+import { createNoteInput } from '../test/mutationInputs';
+import { installFakeClock, launchApp, launchSignedInApp, runEventLoop } from '../test/queue';
 import { createErrorResponse, createResponse } from '../test/testServer';
 
 const NOTE = { id: 'note-1' };

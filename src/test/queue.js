@@ -69,15 +69,6 @@ export function createIdempotentResponder(response = { id: 'row-1' }) {
   return respond;
 }
 
-export function createNoteInput(body, turnId = 'turn-1') {
-  return { type: 'addNote', turnId, unitNumber: '204', payload: { taskId: 'task-1', body } };
-}
-
-export function createStatusInput(status, overrides) {
-  const payload = { taskId: 'task-1', trade: 'maintenance', status, ...overrides };
-  return { type: 'updateTaskStatus', turnId: 'turn-1', unitNumber: '204', payload };
-}
-
 export function getMembershipId(request) {
   return jwtDecode(request.headers.Authorization.replace('Bearer ', '')).membership_id;
 }
