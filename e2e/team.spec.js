@@ -51,7 +51,7 @@ test('a promoted technician gets the manager tabs without signing in again', asy
 
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(techPage.getByRole('button', { name: 'Export records' })).toBeVisible();
+  await expect(techPage.getByRole('button', { name: 'Subscription' })).toBeVisible();
 });
 
 test('a vendor joins another company and switches back to its work', async ({ org, openApp }) => {

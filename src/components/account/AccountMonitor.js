@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -6,7 +6,6 @@ import { useSession } from '../../hooks/useSession';
 import { useGetAccountQuery, useUpdateAccountMutation } from '../../store/api/accountApi';
 import { useGetBillingStatusQuery } from '../../store/api/billingApi';
 import { selectIsOnline } from '../../store/slices/connectionSlice';
-import { replayQueue } from '../../store/slices/queueSlice';
 import { switchMembership } from '../../store/slices/sessionSlice';
 import { selectIsSubscriptionPromptOpen, subscriptionPromptClosed } from '../../store/slices/subscriptionSlice';
 import SubscriptionPrompt from './SubscriptionPrompt';
@@ -48,23 +47,14 @@ function useLanguageSynchronization(serverLanguage) {
   }, [isOnline, language, serverLanguage, updateAccount]);
 }
 
-/** Mirrors a pm's purchases to the server, and resumes the queue when a lapsed plan is renewed. */
+/** Mirrors a pm's purchases to the server, and closes the prompt when the plan is renewed. */
 function usePlanSynchronization(account) {
   const dispatch = useDispatch();
-  const wasLapsedRef = useRef(false);
   useGetBillingStatusQuery(account?.organization?.plan_status, { skip: account?.role !== 'pm' });
 
   useEffect(() => {
-    if (!account?.organization) {
-      return;
-    }
-    const isLapsed = account.organization.plan_status === 'lapsed';
-    if (!isLapsed) {
+    if (account?.organization && account.organization.plan_status !== 'lapsed') {
       dispatch(subscriptionPromptClosed());
     }
-    if (!isLapsed && wasLapsedRef.current) {
-      dispatch(replayQueue());
-    }
-    wasLapsedRef.current = isLapsed;
   }, [account, dispatch]);
 }

@@ -8,14 +8,13 @@ import { useListOwnMembershipsQuery } from '../../store/api/accountApi';
 import { switchMembership } from '../../store/slices/sessionSlice';
 import { translateError } from '../../utils/errors';
 import { showToast } from '../../utils/toast';
-import InviteCodeForm from '../auth/InviteCodeForm';
 import Banner from '../common/Banner';
 import IconTile from '../common/IconTile';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import OptionRow from '../common/OptionRow';
 import SectionHeader from '../common/SectionHeader';
-import Sheet from '../common/Sheet';
+import JoinSheet from './JoinSheet';
 
 /** Lists the user's organizations with their open task counts, and switches between them. */
 export default function OrganizationSwitcher({ displayName }) {
@@ -52,15 +51,7 @@ export default function OrganizationSwitcher({ displayName }) {
           onPress={() => setIsJoining(true)}
         />
       </ListGroup>
-      {isJoining && (
-        <Sheet
-          title={t('account.organizations.join')}
-          subtitle={t('account.organizations.joinHint')}
-          onClose={() => setIsJoining(false)}
-        >
-          <InviteCodeForm displayName={displayName} onJoined={() => setIsJoining(false)} />
-        </Sheet>
-      )}
+      {isJoining && <JoinSheet displayName={displayName} onClose={() => setIsJoining(false)} />}
     </>
   );
 }

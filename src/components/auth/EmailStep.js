@@ -17,7 +17,7 @@ export default function EmailStep({ onSendCode }) {
       <EmailField
         form={form}
         label={t('auth.email.label')}
-        placeholder={t('auth.email.placeholder')}
+
         autoComplete="email"
         onSubmitEditing={submission.submit}
       />

@@ -1,4 +1,5 @@
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -11,7 +12,7 @@ import CompanyField from '../team/CompanyField';
 import DisplayNameField from './DisplayNameField';
 
 /** Redeems an invite and continues in its organization. */
-export default function InviteCodeForm({ displayName = '', onJoined }) {
+export default function InviteCodeForm({ displayName = '', onDirtyChange, onJoined }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [redeemInvite] = useRedeemInviteMutation();
@@ -20,6 +21,11 @@ export default function InviteCodeForm({ displayName = '', onJoined }) {
     await dispatch(startSession(await redeemInvite(values).unwrap()));
     onJoined?.();
   });
+  const { isDirty } = useFormState({ control: form.control });
+
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+  }, [isDirty, onDirtyChange]);
 
   return (
     <>

@@ -40,24 +40,22 @@ export default function AccountScreen({ navigation }) {
           onPress={() => setIsEditing(true)}
         />
       </ProfileCard>
-      {isManager && (
-        <>
-          <SectionHeader title={organization.name} />
-          <ListGroup>
-            <ListRow
-              title={t('subscription.title')}
-              leading={<IconTile icon="card" tone="violet" />}
-              trailing={<PlanBadge planStatus={organization.plan_status} />}
-              onPress={() => navigation.navigate('Subscription')}
-            />
-            <ListRow
-              title={t('account.export')}
-              leading={<IconTile icon="download" tone="green" />}
-              onPress={() => navigation.navigate('Export')}
-            />
-          </ListGroup>
-        </>
-      )}
+      <SectionHeader title={organization.name} />
+      <ListGroup>
+        {isManager && (
+          <ListRow
+            title={t('subscription.title')}
+            leading={<IconTile icon="card" tone="violet" />}
+            trailing={<PlanBadge planStatus={organization.plan_status} />}
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        )}
+        <ListRow
+          title={t('account.export')}
+          leading={<IconTile icon="download" tone="green" />}
+          onPress={() => navigation.navigate('Export')}
+        />
+      </ListGroup>
       <OrganizationSwitcher displayName={user.display_name} />
       <EmailPreferences user={user} />
     </>

@@ -48,7 +48,9 @@ it('saves the phone number', async () => {
 });
 
 it('restores an e-mail preference that was not saved', async () => {
-  await renderAccount({ responses: { 'PATCH /me': createErrorResponse(503, 'unavailable') } });
+  const account = createAccount();
+  account.user.email_reminders = true;
+  await renderAccount({ responses: { 'GET /me': account, 'PATCH /me': createErrorResponse(503, 'unavailable') } });
 
   fireEvent(screen.getByRole('switch', { name: 'Reminders' }), 'valueChange', false);
 
