@@ -64,6 +64,7 @@ export function createPagerGesture({ width, height, aspectRatio, index, pageCoun
 
   const drag = Gesture.Pan().withTestId('drag').runOnJS(true).maxPointers(1).onChange(handleDrag).onEnd(handleDragEnd);
   const pinch = Gesture.Pinch()
+    .withTestId('pinch')
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) => zoomPhoto(scale * scaleChange, focalX, focalY));
   const doubleTap = Gesture.Tap()

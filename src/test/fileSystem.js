@@ -1,0 +1,49 @@
+/** An in-memory expo-file-system for the tests of services. `contentsByUri` holds its files. */
+export const contentsByUri = new Map();
+
+export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
+
+export class Directory {
+  create() {}
+}
+
+export class File {
+  static downloadFileAsync = jest.fn();
+
+  constructor(...segments) {
+    this.uri = segments.join('/');
+  }
+
+  get exists() {
+    return contentsByUri.has(this.uri);
+  }
+
+  async base64() {
+    return btoa(contentsByUri.get(this.uri));
+  }
+
+  async move(destination, { overwrite = false } = {}) {
+    if (destination.exists && !overwrite) {
+      throw new Error(`destination ${destination.uri} exists`);
+    }
+    contentsByUri.set(destination.uri, contentsByUri.get(this.uri));
+    this.delete();
+  }
+
+  delete() {
+    if (!contentsByUri.delete(this.uri)) {
+      throw new Error(`file ${this.uri} does not exist`);
+    }
+  }
+}
+
+/** Makes the next download write `content`, and then fail with `error` if that is given. */
+export function prepareDownload(content, error) {
+  File.downloadFileAsync.mockImplementationOnce(async (_url, file) => {
+    contentsByUri.set(file.uri, content);
+    if (error) {
+      throw error;
+    }
+    return file;
+  });
+}
