@@ -147,7 +147,7 @@ schemas:
     description: >-
       move_out_date shifts the deadline and the unfinished tasks. A future date on a turn that has
       reached move-out is a holdover. first_due_date instead moves the first unfinished task there
-      and shifts the others. With neither, the unfinished tasks shift by the forecast's delay.
+      and shifts the others. With neither, a late first task moves to today, or else to the next working day.
     properties:
       move_out_date: { $ref: '#/components/schemas/Date' }
       first_due_date: { $ref: '#/components/schemas/Date' }

@@ -153,6 +153,11 @@ func shiftSchedule(change *turnchange.Change, tasks []*db.Task, request api.Resc
 		return current.ShiftFirstTask(change.Calendar, *request.FirstDueDate), nil
 	default:
 		forecast := domain.CalculateForecast(change.Calendar, change.Today, change.ListTaskStates())
-		return current.ShiftTasks(change.Calendar, optional.Get(forecast.Delay).WorkingDayCount), nil
+		dayCount := optional.Get(forecast.Delay).WorkingDayCount
+		// On a non-working day, the delay alone would move the first task to the previous working day.
+		if len(tasks) > 0 && tasks[0].DueDate.Before(change.Today) && !change.Calendar.IsWorkingDay(change.Today) {
+			dayCount++
+		}
+		return current.ShiftTasks(change.Calendar, dayCount), nil
 	}
 }

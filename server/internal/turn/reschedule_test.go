@@ -110,3 +110,14 @@ func TestPreviewSavesNothing(t *testing.T) {
 
 	assert.Equal(t, turn.Turn, turn.Reload())
 }
+
+func TestLateWorkMovesToTheNextWorkingDayOnAWeekend(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	turn := org.CreateTurn("2027-01-11")
+	org.SetTime("2027-01-16T17:00:00Z")
+
+	preview := apitest.Post[api.ReschedulePreview](org.SM, turn.Path+"/reschedule/preview", apitest.Body{})
+
+	assert.Equal(t, "2027-01-18", preview.Tasks[0].DueDate.String())
+}
