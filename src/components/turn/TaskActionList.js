@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,11 +6,12 @@ import { isUnfinished } from '../../config/tasks';
 import { OPEN_STAGES } from '../../config/turns';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useListMembersQuery } from '../../store/api/teamApi';
-import { showToast } from '../../utils/toast';
+import { callPhone } from '../../utils/phone';
 import Banner from '../common/Banner';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import TaskStatusBadge from '../task/TaskStatusBadge';
+import { describeDecline } from './turnText';
 
 /** A manager's actions on `task`. `onEdit` receives assignee, dueDate, scope, reopen or withdraw. */
 export default function TaskActionList({ turn, task, onEdit, onClose }) {
@@ -26,21 +26,9 @@ export default function TaskActionList({ turn, task, onEdit, onClose }) {
     navigation.navigate('Task', { taskId: task.id });
   }
 
-  function callAssignee() {
-    openURL(`tel:${assignee.phone.replace(/[^\d+]/g, '')}`).catch(() => showToast(t('errors.unknown'), 'error'));
-  }
-
   return (
     <>
-      {task.status === 'declined' && (
-        <Banner
-          tone="amber"
-          message={t(task.decline_reason ? 'turn.task.declinedWithReason' : 'turn.task.declined', {
-            name: task.declined_by_name || t('common.formerUser'),
-            reason: task.decline_reason,
-          })}
-        />
-      )}
+      {task.status === 'declined' && <Banner tone="amber" message={describeDecline(task, t)} />}
       <View>
         <ListRow
           title={t('turn.task.open')}
@@ -76,7 +64,7 @@ export default function TaskActionList({ turn, task, onEdit, onClose }) {
             title={t('turn.task.call', { name: assignee.name })}
             subtitle={assignee.phone}
             leading={<IconTile icon="call" />}
-            onPress={callAssignee}
+            onPress={() => callPhone(assignee.phone)}
           />
         )}
         {!isEditable && OPEN_STAGES.includes(turn.stage) && (

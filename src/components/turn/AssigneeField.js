@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListMembersQuery } from '../../store/api/teamApi';
+import ButtonField from '../common/ButtonField';
+import AssigneeSheet from '../task/AssigneeSheet';
+
+/** Chooses who does a task of `trade`. `value` is a user id, or null for unassigned. */
+export default function AssigneeField({ trade, error, value, onChange }) {
+  const { t } = useTranslation();
+  const assignee = useListMembersQuery().data?.items.find((member) => member.user_id === value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <ButtonField
+        label={t('common.assignTo')}
+        error={error}
+        text={assignee?.name}
+        placeholder={t('common.unassigned')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <AssigneeSheet trade={trade} assigneeId={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

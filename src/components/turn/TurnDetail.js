@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTurnPunchItems } from '../../hooks/usePunchItems';
+import { useTasksWithMutations } from '../../hooks/useTasksWithMutations';
+import AuditTimeline from '../audit/AuditTimeline';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import MenuSheet from '../common/MenuSheet';
+import QueryContent from '../common/QueryContent';
+import Screen from '../common/Screen';
+import ScrollContent from '../common/ScrollContent';
+import SegmentedControl from '../common/SegmentedControl';
+import TurnPunchList from '../punch/TurnPunchList';
+import WalkHistory from '../walk/WalkHistory';
+import { listTurnActions } from './turnActions';
+import TurnActionSheet from './TurnActionSheet';
+import TurnAlerts from './TurnAlerts';
+import TurnSummary from './TurnSummary';
+import TurnTaskList from './TurnTaskList';
+
+/** The screen of a `turnQuery` that has data. */
+export default function TurnDetail({ turnQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const serverTurn = turnQuery.currentData;
+  const turn = { ...serverTurn, tasks: useTasksWithMutations(serverTurn.tasks, serverTurn.requestedAt) };
+  const openPunchItemCount = useTurnPunchItems(serverTurn).filter((item) => !item.done).length;
+  const [tab, setTab] = useState('tasks');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [sheet, setSheet] = useState(null);
+
+  const title = t('turn.title', { number: turn.unit_number, property: turn.property_name });
+  const openSheet = (name, props) => setSheet({ name, ...props });
+  const historyAction = {
+    label: t('turn.actions.history'),
+    icon: 'time',
+    onPress: () => navigation.navigate('UnitHistory', { unitId: turn.unit_id, unitNumber: turn.unit_number }),
+  };
+  const tabOptions = [
+    { value: 'tasks', label: t('turn.tabs.tasks') },
+    { value: 'punch', label: t('turn.tabs.punch', { count: openPunchItemCount }) },
+    { value: 'walks', label: t('turn.tabs.walks') },
+    { value: 'activity', label: t('turn.tabs.activity') },
+  ];
+
+  function startWalk() {
+    navigation.navigate('Walk', {
+      turnId: turn.id,
+      unitNumber: turn.unit_number,
+      floorPlan: turn.floor_plan,
+      propertyId: turn.property_id,
+    });
+  }
+
+  return (
+    <Screen
+      title={title}
+      actions={[{ icon: 'ellipsis-horizontal', label: t('turn.actions.title'), onPress: () => setIsMenuOpen(true) }]}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="chatbubble-outline"
+            label={t('note.add')}
+            onPress={() => openSheet('note')}
+          />
+          <Button icon="camera" label={t('turn.walkUnit')} onPress={startWalk} />
+        </ButtonRow>
+      }
+    >
+      <QueryContent query={turnQuery}>
+        {() => (
+          <ScrollContent onRefresh={turnQuery.refetch}>
+            <TurnSummary turn={turn} onOpenSheet={openSheet} />
+            <TurnAlerts turn={turn} onOpenSheet={openSheet} />
+            <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
+            {tab === 'tasks' && <TurnTaskList turn={turn} onOpenSheet={openSheet} />}
+            {tab === 'punch' && <TurnPunchList turn={serverTurn} />}
+            {tab === 'walks' && <WalkHistory turnId={turn.id} />}
+            {tab === 'activity' && <AuditTimeline turn={turn} />}
+          </ScrollContent>
+        )}
+      </QueryContent>
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('turn.actions.title')}
+          subtitle={title}
+          actions={listTurnActions(turn, t, openSheet, [historyAction])}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {sheet && <TurnActionSheet {...sheet} turn={turn} subtitle={title} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
