@@ -1,9 +1,12 @@
 -- name: ListBoardTurns :many
 -- sort_key ascends for every sort. Ordering by the unit number's length puts unit 204 before unit 1108.
 -- The first row carries the totals of all matches, as a JSON object keyed by stage.
-WITH matches AS NOT MATERIALIZED (
+WITH matches AS (
     SELECT
-        turn_metrics.*, units.number AS unit_number, units.floor_plan,
+        turn_metrics.id, turn_metrics.property_id, property_name, today, working_days, non_working_dates, unit_id, stage,
+        move_out_date, deadline, lease_date, cancelled_date, days_since_move_out, days_vacant, days_to_ready,
+        days_overdue, vacancy_loss_cents, blocked_at, blocker_category, blocker_reason,
+        (units.number COLLATE "C")::text AS unit_number, units.floor_plan,
         CASE @sort::text
             WHEN 'deadline' THEN turn_metrics.deadline - DATE '2000-01-01'
             WHEN 'lease_date' THEN coalesce(turn_metrics.lease_date, DATE '9999-12-31') - DATE '2000-01-01'
@@ -25,7 +28,8 @@ WITH matches AS NOT MATERIALIZED (
             WHERE tasks.turn_id = turn_metrics.id AND tasks.assignee_id = sqlc.narg(assignee_id)
                 AND tasks.status <> 'withdrawn'))
 ), after_unit AS (
-    SELECT units.number FROM turns JOIN units ON units.id = turns.unit_id WHERE turns.id = sqlc.narg(after_id)::uuid
+    SELECT units.number COLLATE "C" AS number
+    FROM turns JOIN units ON units.id = turns.unit_id WHERE turns.id = sqlc.narg(after_id)::uuid
 ), page AS (
     SELECT * FROM matches
     WHERE sqlc.narg(after_id)::uuid IS NULL OR (sort_key, length(unit_number), unit_number, matches.id) > (
@@ -37,9 +41,7 @@ WITH matches AS NOT MATERIALIZED (
     SELECT stage, count(*) AS turn_count, sum(vacancy_loss_cents) AS vacancy_loss_cents FROM matches GROUP BY stage
 )
 SELECT
-    page.id, page.property_id, property_name, today, working_days, non_working_dates, unit_id, unit_number, floor_plan,
-    page.stage, move_out_date, deadline, lease_date, cancelled_date, days_since_move_out, days_vacant, days_to_ready,
-    days_overdue, page.vacancy_loss_cents, blocked_at, blocker_category, blocker_reason, sort_key,
+    page.*,
     task_columns.task_trades, task_columns.task_statuses, task_columns.task_due_dates, task_columns.task_has_assignees,
     (CASE WHEN row_number() OVER (ORDER BY sort_key, length(unit_number), unit_number, page.id) = 1
         THEN (SELECT jsonb_object_agg(totals.stage, totals) FROM totals) END)::jsonb AS totals_by_stage
