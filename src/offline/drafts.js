@@ -9,6 +9,13 @@ export function createDrafts(database) {
       return draft ?? null;
     },
 
+    /** Returns the drafts whose key starts with `keyPrefix`, in the order of their keys. */
+    listDrafts: (membershipId, keyPrefix) =>
+      database.queryDocuments(
+        'SELECT document FROM drafts WHERE membership_id = ? AND instr(key, ?) = 1 ORDER BY key',
+        [membershipId, keyPrefix],
+      ),
+
     writeDraft: (membershipId, key, draft) =>
       database.executeStatement('INSERT OR REPLACE INTO drafts (membership_id, key, document) VALUES (?, ?, ?)', [
         membershipId,

@@ -5,6 +5,11 @@ export const readDraft =
   (_dispatch, getState, { drafts }) =>
     drafts.readDraft(selectSession(getState()).membershipId, key);
 
+export const listDrafts =
+  (keyPrefix) =>
+  (_dispatch, getState, { drafts }) =>
+    drafts.listDrafts(selectSession(getState()).membershipId, keyPrefix);
+
 export const writeDraft =
   (key, draft) =>
   (_dispatch, getState, { drafts }) =>
