@@ -30,9 +30,20 @@ CREATE TABLE units (
 );
 CREATE UNIQUE INDEX units_unique_number ON units (property_id, lower(number)) WHERE deleted_at IS NULL;
 
-GRANT SELECT, INSERT, UPDATE ON properties, units TO turnstead_manager, turnstead_system;
+-- The names under which imported files listed a property, so that the next import finds it again.
+CREATE TABLE property_aliases (
+    org_id uuid NOT NULL DEFAULT get_org_id(),
+    property_id uuid NOT NULL,
+    normalized_name text NOT NULL,
+    used_at timestamptz NOT NULL DEFAULT get_current_time(),
+    PRIMARY KEY (org_id, property_id, normalized_name),
+    FOREIGN KEY (org_id, property_id) REFERENCES properties (org_id, id)
+);
+
+GRANT SELECT, INSERT, UPDATE ON properties, units, property_aliases TO turnstead_manager, turnstead_system;
 CALL enable_property_policies('properties', 'id');
 CALL enable_property_policies('units');
+CALL enable_property_policies('property_aliases');
 
 GRANT SELECT (id, org_id, time_zone) ON properties TO turnstead_jobs;
 CREATE POLICY jobs_access ON properties FOR SELECT TO turnstead_jobs USING (true);
