@@ -1,3 +1,29 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+
+/** @typedef {{ name: string, size?: number, uploadPart: object }} PickedDocument `uploadPart` is a FormData value. */
+
 export function createDocumentPicker() {
-  return {};
+  return {
+    /**
+     * Offers every type, because storage providers disagree on that of a CSV file.
+     *
+     * @returns {Promise<PickedDocument | null>} Null when the user cancels.
+     */
+    async pickDocument() {
+      const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      if (canceled) {
+        return null;
+      }
+      const [{ name, size, uri }] = assets;
+      return { name, size, uploadPart: { uri, name: 'report', type: 'application/octet-stream' } };
+    },
+
+    /** Deletes the picker's copy, which may hold residents' names. It never deletes outside the cache. */
+    async releaseDocument({ uploadPart: { uri } }) {
+      if (uri.startsWith(Paths.cache.uri) && new File(uri).exists) {
+        new File(uri).delete();
+      }
+    },
+  };
 }

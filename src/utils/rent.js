@@ -14,3 +14,8 @@ export function parseRent(text) {
 export function formatRentInput(cents) {
   return (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
 }
+
+/** Returns the exact amount, for comparison with a report: "$1,460" or "$1,495.50". */
+export function formatRent(cents) {
+  return `$${(cents / 100).toLocaleString('en-US', { minimumFractionDigits: cents % 100 === 0 ? 0 : 2 })}`;
+}

@@ -8,6 +8,7 @@ import IconTile from '../common/IconTile';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import SummaryCard from '../common/SummaryCard';
+import PropertyAverages from '../portfolio/PropertyAverages';
 import CountRow from './CountRow';
 
 export default function PropertyOverview({ property }) {
@@ -34,6 +35,7 @@ export default function PropertyOverview({ property }) {
           </>
         )}
       </SummaryCard>
+      <PropertyAverages propertyId={property.id} />
       {!property.archived && (
         <ListGroup>
           <ListRow

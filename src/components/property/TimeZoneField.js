@@ -19,7 +19,7 @@ export function getPhoneTimeZone() {
 }
 
 /** Offers the United States' time zones, the phone's and the current `value`. */
-export default function TimeZoneField({ value, onChange, error }) {
+export default function TimeZoneField({ value, onChange, hint, error }) {
   const { t } = useTranslation();
   const options = [...new Set([...NAMED_TIME_ZONES, getPhoneTimeZone(), value])].map((timeZone) => ({
     value: timeZone,
@@ -31,7 +31,7 @@ export default function TimeZoneField({ value, onChange, error }) {
   return (
     <SelectField
       label={t('properties.form.timeZone')}
-      hint={t('properties.form.timeZoneHint')}
+      hint={hint ?? t('properties.form.timeZoneHint')}
       options={options}
       value={value}
       onChange={onChange}

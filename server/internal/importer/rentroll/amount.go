@@ -11,7 +11,7 @@ const maxAmountDollars = 1e11
 
 var (
 	currencyReplacer = strings.NewReplacer(
-		"us$", "", "usd", "", "$", "", " ", "", "'", "", "’", "", "/month", "", "/mo", "", "*", "", "−", "-")
+		"us$", "", "usd", "", "$", "", " ", "", "'", "", "’", "", "/month", "", "/mo", "", "*", "")
 
 	decimalPointPattern = regexp.MustCompile(`^(?:\d+|\d{1,3}(?:,\d{3})+)(?:\.\d*)?(?:e\+?\d+)?$`)
 	decimalCommaPattern = regexp.MustCompile(`^(?:\d+|\d{1,3}(?:\.\d{3})+),\d{1,2}$`)

@@ -93,17 +93,25 @@ func (s *scanner) scanTable(source table, isNamedBySheet bool) error {
 }
 
 func (s *scanner) scanRow(current row) {
-	if s.scanHeaderRow(current) {
-		return
-	}
-	if s.isTotalRow(current) {
+	switch {
+	case s.scanHeaderRow(current):
+	case s.isTotalRow(current):
 		if !s.isInSummary {
 			s.scanTotalRow(current)
 		}
-		return
-	}
-	if !s.scanSectionRow(current) && !s.isInSummary && !statisticPattern.MatchString(cmp.Or(s.getCell(current, FieldUnit), current.filledCells[0])) {
+	case s.scanSectionRow(current):
+	case s.isInSummary:
+		s.scanSummaryRow(current)
+	case !statisticPattern.MatchString(cmp.Or(s.getCell(current, FieldUnit), current.filledCells[0])):
 		s.scanUnitRow(current)
+	}
+}
+
+// scanSummaryRow reports a row that could be a unit, in case the summary's header was misjudged.
+func (s *scanner) scanSummaryRow(current row) {
+	number := s.getCell(current, FieldUnit)
+	if containsDigit(number) && resemblesUnitNumber(number) && !floorPlanPattern.MatchString(number) {
+		s.addProblem(Position{SheetName: s.sheetName, RowNumber: current.number}, "summary_row", number)
 	}
 }
 
@@ -156,7 +164,7 @@ func (s *scanner) getCell(current row, field Field) string {
 // getValue is getCell, with "" for a placeholder such as "N/A" or "--/--".
 func (s *scanner) getValue(current row, field Field) string {
 	cell := s.getCell(current, field)
-	if strings.Trim(cell, "-–—/.$ ") == "" || slices.Contains([]string{"n/a", "na", "none", "null", "tbd"}, strings.ToLower(cell)) {
+	if strings.Trim(cell, "-/.$ ") == "" || slices.Contains([]string{"n/a", "na", "none", "null", "tbd"}, strings.ToLower(cell)) {
 		return ""
 	}
 	return cell

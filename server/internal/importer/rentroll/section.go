@@ -2,6 +2,7 @@ package rentroll
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -12,7 +13,7 @@ var (
 		`(?:apartment )?list|availability|vacancy|vacancies|notices?|summary|details?|parameters|page \d|sheet ?\d*|table \d|` +
 		`printed|export(?:ed)?|generated|created|prepared|run (?:on|by|date)|confidential|continued|monthly|weekly|daily|` +
 		`(?:for selected|all) properties|all$|\d+[/.-]\d+[/.-]\d+|` + monthNamePattern + `[ .]+\d+)\b`)
-	titleSeparatorPattern = regexp.MustCompile(` [-–—|] `)
+	titleSeparatorPattern = regexp.MustCompile(` [-|] `)
 	// floorPlanPattern matches "A1", "2x2", "1 Bed / 1 Bath" and "Studio".
 	floorPlanPattern = regexp.MustCompile(`(?i)^(?:[a-z]{1,4}\d[a-z]?$|\d ?[x/] ?\d(?:\.\d+)?(?:$| )|studio$)|\b(?:\d|one|two|three)[ -]?(?:bed(?:room)?s?|bd|br)\b`)
 	// unpunctuatedLabelPattern matches a section such as "Building 3".
@@ -44,7 +45,7 @@ func parseLabeledSection(text string) section {
 // parseProperty returns the property in a title or a section, such as "Maple Court - 120 Main St" or
 // "Rent Roll - Elm Flats (elm01)". It returns the zero Property when text names none.
 func parseProperty(text string) Property {
-	if strings.ContainsAny(text, ":=*") {
+	if strings.ContainsAny(text, ":=*`") {
 		return Property{}
 	}
 	parts := titleSeparatorPattern.Split(text, -1)
@@ -103,28 +104,58 @@ func getLeadingText(current row) string {
 	return current.filledCells[0]
 }
 
-// scanSectionRow reports whether current holds only a heading or a remark.
+// scanSectionRow reports whether current is a heading or a remark. Beside a labeled or a status
+// heading, the columns that are not in use may hold anything.
 func (s *scanner) scanSectionRow(current row) bool {
 	text := getLeadingText(current)
 	isLabelAndValue := len(current.filledCells) == 2 && text != current.filledCells[0]
-	if len(current.filledCells) > 1 && !isLabelAndValue {
-		return false
+	isAlone := len(current.filledCells) == 1 || isLabelAndValue
+	if !isAlone {
+		text = s.getCell(current, FieldUnit)
+		if slices.ContainsFunc(Fields, func(field Field) bool { return field != FieldUnit && s.getCell(current, field) != "" }) {
+			return false
+		}
 	}
 
 	switch labeled := parseLabeledSection(text); {
-	case labeled.field != "":
+	case labeled.field != "" && labeled.field != FieldUnit:
 		s.startSection(labeled)
-	case statusPhrasePattern.MatchString(text):
+	case statusPhrasePattern.MatchString(text) && s.startsInHeadingColumn(current):
 		s.startSection(section{field: FieldStatus, value: text})
+	default:
+		return isAlone && s.scanUnlabeledHeading(current, text)
+	}
+	return true
+}
+
+// scanUnlabeledHeading returns false when text, the only cell of current, is a unit or a rent.
+func (s *scanner) scanUnlabeledHeading(current row, text string) bool {
+	// Properties are named from the first unit on, or not at all.
+	canBeProperty := !s.columns.hasField(FieldProperty) && (s.property.Name != "" || len(s.unitRows) == s.firstUnnamedIndex)
+
+	switch {
+	case text == s.getCell(current, FieldMarketRent) && !strings.ContainsFunc(text, unicode.IsLetter):
+		return false
+	case text == s.getCell(current, FieldProperty):
+		s.startProperty(parseProperty(text))
+	case text == s.getCell(current, FieldFloorPlan) && (current.cells[0] == "" || floorPlanPattern.MatchString(text)):
+		s.startSection(section{field: FieldFloorPlan, value: text})
+	case !s.startsInHeadingColumn(current), NormalizeName(text) == "", dividerPattern.MatchString(text):
 	case s.columns.hasField(FieldMarketRent) && !s.columns.hasField(FieldFloorPlan) && s.isFloorPlanHeading(text):
 		s.startSection(section{field: FieldFloorPlan, value: text})
-	case dividerPattern.MatchString(text):
-	case text == s.getCell(current, FieldUnit) && resemblesUnitNumber(text):
+	case text == s.getCell(current, FieldUnit) && (resemblesUnitNumber(text) || (!canBeProperty && !strings.Contains(text, " "))):
 		return false
-	case !floorPlanPattern.MatchString(text) && !s.columns.hasField(FieldProperty):
+	case canBeProperty && !floorPlanPattern.MatchString(text):
 		s.startProperty(parseProperty(text))
 	}
 	return true
+}
+
+// startsInHeadingColumn keeps a roommate's name or a charge code, alone in its own column, from becoming a heading.
+func (s *scanner) startsInHeadingColumn(current row) bool {
+	firstHeaderName := s.mainHeader.names[0]
+	isFirstColumnKnown := firstHeaderName == "" || matchHeaderName(firstHeaderName).field != ""
+	return (current.cells[0] != "" && isFirstColumnKnown) || s.getCell(current, FieldUnit) != "" || s.getCell(current, FieldStatus) != ""
 }
 
 // isFloorPlanHeading tells the heading "A1" from a unit A1 without a rent: the first heading precedes the first unit.
@@ -157,5 +188,6 @@ func (s *scanner) startProperty(property Property) {
 	if !s.statusSpansProperties {
 		s.status = StatusUnknown
 	}
-	s.property, s.building, s.floorPlan, s.hasSections, s.isInSummary = property, "", "", true, false
+	s.property, s.propertyText, s.building, s.floorPlan = property, "", "", ""
+	s.hasSections, s.isInSummary = true, false
 }

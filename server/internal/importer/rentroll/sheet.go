@@ -4,7 +4,11 @@ import (
 	"iter"
 	"strings"
 	"unicode"
+
+	"golang.org/x/text/width"
 )
+
+var dashReplacer = strings.NewReplacer("–", "-", "—", "-", "‑", "-", "−", "-")
 
 // sheet is a grid of cells. Each iteration of rows starts at the first row and omits blank rows.
 type sheet struct {
@@ -24,21 +28,21 @@ type row struct {
 // newRow cleans cells in place.
 func newRow(number int, cells []string) row {
 	filledCells := make([]string, 0, len(cells))
-	width := 0
+	cellCount := 0
 	for index, cell := range cells {
 		cells[index] = cleanCell(cell)
 		if cells[index] != "" {
 			filledCells = append(filledCells, cells[index])
-			width = index + 1
+			cellCount = index + 1
 		}
 	}
-	return row{number: number, cells: cells[:width], filledCells: filledCells}
+	return row{number: number, cells: cells[:cellCount], filledCells: filledCells}
 }
 
-// cleanCell collapses white space, and removes the marks that make a spreadsheet keep a value as text:
-// ="0101" and '0101.
+// cleanCell unifies white space, dashes and character widths, and removes the marks that make a
+// spreadsheet keep a value as text: ="0101" and '0101.
 func cleanCell(cell string) string {
-	cell = strings.TrimFunc(cell, isInvisible)
+	cell = dashReplacer.Replace(width.Fold.String(strings.TrimFunc(cell, isInvisible)))
 	if quotedText, isFormula := strings.CutPrefix(cell, `="`); isFormula {
 		cell = strings.TrimSuffix(quotedText, `"`)
 	}

@@ -74,9 +74,9 @@ func (s *scanner) scanTotalRow(current row) {
 	}
 	if rentCents, problemCode := parseAmount(s.getCell(current, FieldMarketRent)); rentCents != nil && problemCode == "" {
 		s.printedRentCents.addValue(*rentCents, len(s.unitRows))
+		s.applyTrailingProperty(current)
 	}
 	s.totaledRowCount = len(s.unitRows)
-	s.applyTrailingProperty(current)
 }
 
 // applyTrailingProperty serves reports that name each property only in its total row: "Total | Elm Flats (elm01)".

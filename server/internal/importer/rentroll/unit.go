@@ -67,7 +67,7 @@ func buildUnits(rows []unitRow, parser dateParser) ([]Unit, []Problem) {
 // parseRow returns false for an unreadable number or rent. An unreadable date leaves the row valid, without that date.
 func (b *unitBuilder) parseRow(current unitRow) (Unit, bool) {
 	number, isText := parseUnitNumber(current.number, current.formattedNumber)
-	if !isText {
+	if !isText || number == "" {
 		b.addProblem(current.position, "converted_unit", number)
 		return Unit{}, false
 	}

@@ -9,9 +9,10 @@ var (
 	unitPrefixPattern = regexp.MustCompile(`(?i)^(?:(?:unit|apt|apartment|unidad)[ .#:]+|# ?)`)
 	// unitNumberPattern matches "101", "B", "3-12-0010" and "PH 2".
 	unitNumberPattern = regexp.MustCompile(`^(?:\pL{1,2}|(?:\pL{1,3} )?[\pL\d.-]*\d[\pL\d.-]*(?: \pL{1,2})?)$`)
-	// convertedNumberPattern matches what Excel makes of the typed unit numbers 1-12 and 1E05: "12-Jan" and "1.00E+05".
-	convertedNumberPattern = regexp.MustCompile(`(?i)^(?:\d{1,2}-` + monthNamePattern + `(?:-\d+)?|` + monthNamePattern + `-\d\d|\d\.\d+E\+\d+)$`)
-	paddedNumberPattern    = regexp.MustCompile(`^[\d-]+$`)
+	// convertedNumberPattern matches what Excel makes of the unit numbers 1-12 ("12-Jan") and 1E05 ("1.00E+05"), and its errors.
+	convertedNumberPattern = regexp.MustCompile(`(?i)^(?:\d{1,2}-` + monthNamePattern + `(?:-\d+)?|` + monthNamePattern + `-\d\d|` +
+		`\d(?:\.\d+)?E\+\d+|#[\w/]+[!?]|#n/a|nan)$`)
+	paddedNumberPattern = regexp.MustCompile(`^[\d-]+$`)
 )
 
 // TrimUnitPrefix returns "101" for "Unit 101", "Apt. 101" and "#101".
@@ -27,7 +28,7 @@ func resemblesUnitNumber(text string) bool {
 	return unitNumberPattern.MatchString(TrimUnitPrefix(text))
 }
 
-// parseUnitNumber returns false when a spreadsheet has converted the number to a date or an exponent.
+// parseUnitNumber returns false when a spreadsheet has converted the number to a date, an exponent or an error.
 // formattedText is how a workbook displays the cell, or "".
 func parseUnitNumber(text, formattedText string) (string, bool) {
 	isFormatted := formattedText != "" && formattedText != text
@@ -40,7 +41,8 @@ func parseUnitNumber(text, formattedText string) (string, bool) {
 	if isFormatted && paddedNumberPattern.MatchString(formattedText) {
 		return formattedText, true
 	}
-	return TrimUnitPrefix(text), !convertedNumberPattern.MatchString(text)
+	// Some programs write the whole number 101 as 101.0.
+	return TrimUnitPrefix(strings.TrimSuffix(text, ".0")), !convertedNumberPattern.MatchString(text)
 }
 
 // GetQualifiedNumber returns the number with its building, such as "B-101".
