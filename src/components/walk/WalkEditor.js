@@ -65,7 +65,7 @@ export default function WalkEditor({ unit, storedDraft }) {
           <ButtonRow>
             <Button variant="secondary" icon="checkmark-done" label={t('walk.restIsGood')} onPress={markRestGood} />
             <Button
-              label={nextRoom ? t('walk.next', { room: getRoomLabel(t, nextRoom) }) : t('walk.review.title')}
+              label={nextRoom ? t('walk.next', { room: getRoomLabel(t, nextRoom) }) : t('walk.nextReview')}
               onPress={advanceWalk}
             />
           </ButtonRow>
