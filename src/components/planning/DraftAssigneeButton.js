@@ -15,9 +15,6 @@ export default function DraftAssigneeButton({ task, assigneeId, existingTaskCoun
   const { width, fontScale } = useWindowDimensions();
   const assigneeName = useMemberName(assigneeId);
   const hasExistingTasks = existingTaskCount > 0;
-  const workloadText = hasExistingTasks
-    ? t('planning.task.workload', { count: existingTaskCount })
-    : t('planning.task.overCapacity');
 
   return (
     <Touchable accessibilityHint={t('common.assignTo')} onPress={onPress} style={styles.button}>
@@ -29,10 +26,14 @@ export default function DraftAssigneeButton({ task, assigneeId, existingTaskCoun
         </AppText>
         <AppText variant="metadata" color={assigneeId === null ? 'amber' : undefined}>
           {assigneeId === null ? t('common.unassigned') : (assigneeName ?? '—')}
-          {(hasExistingTasks || isOverCapacity) && (
-            <AppText variant="metadata" color={isOverCapacity ? 'amber' : undefined}>{` · ${workloadText}`}</AppText>
-          )}
         </AppText>
+        {(hasExistingTasks || isOverCapacity) && (
+          <AppText variant="metadata" color={isOverCapacity ? 'amber' : undefined}>
+            {hasExistingTasks
+              ? t('planning.task.workload', { count: existingTaskCount })
+              : t('planning.task.overCapacity')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

@@ -22,6 +22,7 @@ export default function DraftTaskRow({ task, plannedTask, today, moveOutDate, de
   const dueDateLabel = t('planning.task.dueDate', { trade });
   const assigneeId = task.assignee_id === undefined ? plannedTask?.assignee_id : task.assignee_id;
   const dueDate = task.due_date ?? plannedTask?.first_due_date;
+  const lastDueDate = task.due_date ?? plannedTask?.last_due_date;
   const hasError = isDueDateOutOfRange(task, moveOutDate, deadline);
   const countExistingTasks = (userId) => plannedTask?.existing_task_counts[userId] ?? 0;
 
@@ -31,14 +32,14 @@ export default function DraftTaskRow({ task, plannedTask, today, moveOutDate, de
         <DraftAssigneeButton
           task={task}
           assigneeId={assigneeId}
-          existingTaskCount={countExistingTasks(assigneeId)}
+          existingTaskCount={dueDate === lastDueDate ? countExistingTasks(assigneeId) : 0}
           isOverCapacity={Boolean(plannedTask?.over_capacity)}
           onPress={() => setOpenSheet('assignee')}
         />
         <DueDateButton
           label={dueDateLabel}
           firstDate={dueDate}
-          lastDate={task.due_date ?? plannedTask?.last_due_date}
+          lastDate={lastDueDate}
           hasError={hasError}
           onPress={() => setOpenSheet('dueDate')}
         />

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TRADES } from '../../config/tasks';
@@ -14,21 +14,22 @@ import FormScreen from '../common/FormScreen';
 import ListGroup from '../common/ListGroup';
 import DefaultAssigneeRow from './DefaultAssigneeRow';
 import NonWorkingDatesField from './NonWorkingDatesField';
+import { useRecordForm } from './useRecordForm';
 
 export default function PropertySchedulingForm({ property, defaultAssignees, onSaved }) {
   const { t } = useTranslation();
   const { listWeekdayNames } = useFormatter();
   const [updateProperty] = useUpdatePropertyMutation();
   const [setDefaultAssignees] = useSetDefaultAssigneesMutation();
-  const form = useForm({
-    // Cached settings show first. Fresh ones replace them, except in the fields that the user edited.
-    values: {
+  const savedValues = useMemo(
+    () => ({
       working_days: property.working_days,
       non_working_dates: property.non_working_dates,
       assignee_ids: Object.fromEntries(TRADES.map((trade) => [trade, defaultAssignees.assignee_ids[trade] ?? null])),
-    },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+    }),
+    [property, defaultAssignees],
+  );
+  const form = useRecordForm(savedValues);
 
   const submission = useFormSubmission(form, async ({ assignee_ids: assigneeIds, ...calendar }) => {
     const chosenIds = Object.fromEntries(Object.entries(assigneeIds).filter(([, userId]) => userId));

@@ -30,15 +30,18 @@ export default function ScheduleTurnForm({ properties, templates, initialPropert
     defaultValues: {
       property: initialProperty,
       units: initialUnits,
-      move_out_date: initialProperty.today,
+      move_out_date: null,
       deadline: null,
       lease_date: null,
-      template_id: templates[0].id,
+      template_id: null,
       task_edits: {},
       spread: false,
     },
   });
-  const values = useWatch({ control: form.control });
+  const chosenValues = useWatch({ control: form.control });
+  // The form can open on a cached property, whose `today` is out of date until `properties` is refetched.
+  const property = properties.find(({ id }) => id === chosenValues.property.id) ?? chosenValues.property;
+  const values = { ...chosenValues, property, move_out_date: chosenValues.move_out_date ?? property.today };
   const template = templates.find(({ id }) => id === values.template_id) ?? templates[0];
   const tasks = listDraftTasks(template, values.task_edits);
   const { plan, planError, refetchPlan, savePlan } = useTurnPlan(values, tasks);
@@ -47,7 +50,7 @@ export default function ScheduleTurnForm({ properties, templates, initialPropert
   const { errors, isDirty } = form.formState;
   const hasValidDates = hasValidDueDates && !errors.deadline && !errors.lease_date;
 
-  const submission = useFormSubmission(form, async ({ property }, idempotencyKey) => {
+  const submission = useFormSubmission(form, async (_values, idempotencyKey) => {
     onSaved(await savePlan(idempotencyKey), property);
   });
 
@@ -60,8 +63,8 @@ export default function ScheduleTurnForm({ properties, templates, initialPropert
     }
   }
 
-  function selectProperty(property) {
-    form.setValue('property', property);
+  function selectProperty(nextProperty) {
+    form.setValue('property', nextProperty);
     setUnits([]);
   }
 
@@ -89,7 +92,7 @@ export default function ScheduleTurnForm({ properties, templates, initialPropert
           name="units"
           rules={{ validate: (units) => units.length > 0 || t('planning.units.required') }}
           properties={properties}
-          property={values.property}
+          property={property}
           onSelectProperty={selectProperty}
         />
         <TurnDateFields form={form} values={values} deadline={deadline} plan={plan} />
@@ -120,7 +123,7 @@ export default function ScheduleTurnForm({ properties, templates, initialPropert
           rules={{ validate: () => hasValidDueDates }}
           tasks={tasks}
           plan={plan}
-          today={values.property.today}
+          today={property.today}
           moveOutDate={values.move_out_date}
           deadline={deadline}
         />

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -15,6 +14,7 @@ import FormScreen from '../common/FormScreen';
 import ListGroup from '../common/ListGroup';
 import SwitchRow from '../common/SwitchRow';
 import TemplateTaskList from './TemplateTaskList';
+import { useRecordForm } from './useRecordForm';
 
 const INITIAL_TASKS = [
   { trade: 'maintenance', scope: '', working_day_offset: 1 },
@@ -29,13 +29,15 @@ export default function TemplateForm({ template, onDone }) {
   const [updateTemplate] = useUpdateTemplateMutation();
   const [deleteTemplate] = useDeleteTemplateMutation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const form = useForm({
-    defaultValues: {
+  const savedValues = useMemo(
+    () => ({
       name: template?.name ?? '',
       tasks: template?.tasks ?? INITIAL_TASKS,
       make_default: template?.is_default ?? false,
-    },
-  });
+    }),
+    [template],
+  );
+  const form = useRecordForm(savedValues);
 
   const submission = useFormSubmission(form, async (data, idempotencyKey) => {
     const request = template
@@ -47,8 +49,8 @@ export default function TemplateForm({ template, onDone }) {
   });
 
   async function confirmDeletion(idempotencyKey) {
-    // Marks the form as unedited, so that leaving it does not ask about changes to a deleted template.
-    form.reset(form.getValues());
+    // Discards any edits, so that leaving the form does not ask about changes to a deleted template.
+    form.reset();
     await deleteTemplate({ templateId: template.id, idempotencyKey }).unwrap();
     showToast(t('templates.deleted'));
     onDone();

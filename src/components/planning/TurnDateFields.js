@@ -10,11 +10,12 @@ import FormField from '../common/FormField';
 export default function TurnDateFields({ form, values, deadline, plan }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const fieldProps = { as: DateField, form, today: values.property.today };
+  const { today } = values.property;
+  const fieldProps = { as: DateField, form, today };
   const hasSeveralDeadlines = plan && plan.last_deadline !== plan.first_deadline;
   const unitCount = values.units.length;
   const createRules = (message) => ({
-    validate: (date, { move_out_date: moveOutDate }) => !date || date >= moveOutDate || message,
+    validate: (date, { move_out_date: moveOutDate }) => !date || date >= (moveOutDate ?? today) || message,
   });
 
   return (
@@ -24,6 +25,7 @@ export default function TurnDateFields({ form, values, deadline, plan }) {
           {...fieldProps}
           name="move_out_date"
           label={t('planning.moveOut')}
+          value={values.move_out_date}
           rules={{ deps: ['deadline', 'lease_date'] }}
           style={styles.cell}
         />
@@ -33,6 +35,7 @@ export default function TurnDateFields({ form, values, deadline, plan }) {
           label={t('planning.deadline')}
           icon="flag-outline"
           value={deadline}
+          isClearable={values.deadline !== null}
           hint={hasSeveralDeadlines && t('planning.lastDeadline', { date: formatDate(plan.last_deadline) })}
           rules={createRules(t('errors.deadline_before_move_out'))}
           style={styles.cell}

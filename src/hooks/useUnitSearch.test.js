@@ -1,0 +1,22 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { useUnitSearch } from './useUnitSearch';
+
+const UNITS = [
+  { number: '1204', floor_plan: 'Loft' },
+  { number: '204', floor_plan: 'Loft' },
+  { number: '205', floor_plan: 'Studio' },
+  { number: 'B-317', floor_plan: 'Loft' },
+];
+
+it.each([
+  ['blank text', ' ', ['1204', '204', '205', 'B-317']],
+  ['a number, the exact one first', '204', ['204', '1204']],
+  ['a number without its hyphen', 'b317', ['B-317']],
+  ['a misspelled floor plan', 'stdio', ['205']],
+  ['an unknown number', '999', []],
+])('searches for %s', (_name, searchText, expected) => {
+  const { result } = renderHook(() => useUnitSearch(UNITS, searchText));
+
+  expect(result.current.map(({ number }) => number)).toEqual(expected);
+});
