@@ -8,11 +8,24 @@ const FUSE_OPTIONS = {
   ignoreLocation: true,
 };
 
-/** Returns the `units` whose number or floor plan resembles `searchText`, best first. `units` must be memoized. */
+/**
+ * Returns the `units` whose number contains `searchText`, best first. Only when there are none does it run
+ * the much slower fuzzy search on number and floor plan. `units` must be memoized.
+ */
 export function useUnitSearch(units, searchText) {
-  const pattern = useDeferredValue(searchText.trim());
-  const isSearching = pattern !== '';
-  const index = useMemo(() => (isSearching ? new Fuse(units, FUSE_OPTIONS) : null), [units, isSearching]);
+  const pattern = useDeferredValue(searchText.trim().toLowerCase());
+  const exactMatches = useMemo(() => (pattern ? filterByNumber(units, pattern) : units), [units, pattern]);
+  const isFuzzy = exactMatches.length === 0;
+  const index = useMemo(() => (isFuzzy ? new Fuse(units, FUSE_OPTIONS) : null), [units, isFuzzy]);
 
-  return useMemo(() => (index ? index.search(pattern).map(({ item }) => item) : units), [index, pattern, units]);
+  return useMemo(
+    () => (index ? index.search(pattern).map(({ item }) => item) : exactMatches),
+    [index, pattern, exactMatches],
+  );
+}
+
+function filterByNumber(units, pattern) {
+  return units
+    .filter(({ number }) => number.toLowerCase().includes(pattern))
+    .sort((a, b) => a.number.length - b.number.length);
 }

@@ -14,6 +14,7 @@ it.each([
   ['a number, the exact one first', '204', ['204', '1204']],
   ['a number without its hyphen', 'b317', ['B-317']],
   ['a misspelled floor plan', 'stdio', ['205']],
+  ['a mistyped number', 'b-318', ['B-317']],
   ['an unknown number', '999', []],
 ])('searches for %s', (_name, searchText, expected) => {
   const { result } = renderHook(() => useUnitSearch(UNITS, searchText));

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '../utils/dates';
 import { USER_ID } from './factories';
@@ -50,4 +50,11 @@ export async function pressButtons(user, ...names) {
 export async function findRequestBody(server, route) {
   await waitFor(() => expect(server.listRequests(route)).toHaveLength(1));
   return server.listRequests(route)[0].data;
+}
+
+/** Takes the phone offline until the open form says so, and then online, which refetches every query. */
+export async function reconnectForm(services) {
+  act(() => services.network.setConnected(false));
+  await screen.findByText('You are offline, and this needs a connection.');
+  act(() => services.network.setConnected(true));
 }

@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, createProperty } from '../../test/factories';
-import { findRequestBody, pressButtons } from '../../test/planning';
+import { findRequestBody, pressButtons, reconnectForm } from '../../test/planning';
 import { renderScreen } from '../../test/render';
 import { createList, createResponse } from '../../test/testServer';
 import PropertySchedulingScreen from './PropertySchedulingScreen';
@@ -27,8 +27,7 @@ async function renderForm() {
 /** Refetches the property after another manager has renamed it and made Friday its only working day. */
 async function refetchChangedProperty({ server, services }) {
   server.responses['GET /properties'] = createList([createProperty({ name: 'Maple Park', working_days: [5] })]);
-  act(() => services.network.setConnected(false));
-  act(() => services.network.setConnected(true));
+  await reconnectForm(services);
   await screen.findByText('Scheduling · Maple Park');
 }
 

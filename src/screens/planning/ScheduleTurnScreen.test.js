@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, createProperty, createUnit } from '../../test/factories';
-import { createTemplate, createTurnPlan, findRequestBody, pressButtons } from '../../test/planning';
+import { createTemplate, createTurnPlan, findRequestBody, pressButtons, reconnectForm } from '../../test/planning';
 import { renderScreen } from '../../test/render';
 import { createErrorResponse, createList } from '../../test/testServer';
 import ScheduleTurnScreen from './ScheduleTurnScreen';
@@ -130,8 +130,7 @@ describe('dates', () => {
     await pressButtons(user, /^Deadline:/, 'Monday, January 25');
     server.responses['GET /properties'] = createList([createProperty({ today: '2027-01-13' })]);
 
-    act(() => services.network.setConnected(false));
-    act(() => services.network.setConnected(true));
+    await reconnectForm(services);
 
     expect(await findButton('Move-out: Wed, Jan 13')).toBeOnTheScreen();
     expect(await findButton('Deadline: Mon, Jan 25')).toBeOnTheScreen();
