@@ -14,7 +14,10 @@ export default function DraftAssigneeButton({ task, assigneeId, existingTaskCoun
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const assigneeName = useMemberName(assigneeId);
-  const hasExistingTasks = existingTaskCount > 0;
+  const workloadTexts = [
+    isOverCapacity && t('planning.task.overCapacity'),
+    existingTaskCount > 0 && t('planning.task.workload', { count: existingTaskCount }),
+  ].filter(Boolean);
 
   return (
     <Touchable accessibilityHint={t('common.assignTo')} onPress={onPress} style={styles.button}>
@@ -27,11 +30,9 @@ export default function DraftAssigneeButton({ task, assigneeId, existingTaskCoun
         <AppText variant="metadata" color={assigneeId === null ? 'amber' : undefined}>
           {assigneeId === null ? t('common.unassigned') : (assigneeName ?? '—')}
         </AppText>
-        {(hasExistingTasks || isOverCapacity) && (
+        {workloadTexts.length > 0 && (
           <AppText variant="metadata" color={isOverCapacity ? 'amber' : undefined}>
-            {hasExistingTasks
-              ? t('planning.task.workload', { count: existingTaskCount })
-              : t('planning.task.overCapacity')}
+            {workloadTexts.join(' · ')}
           </AppText>
         )}
       </View>

@@ -159,6 +159,18 @@ describe('dates', () => {
 });
 
 describe('tasks', () => {
+  it('warns about an overbooked assignee', async () => {
+    await renderForm({
+      'POST /turn-plans': ({ data }) => {
+        const plan = createTurnPlan(data);
+        plan.tasks[0].over_capacity = true;
+        return plan;
+      },
+    });
+
+    expect(await screen.findByText('Overbooked · 2 jobs that day')).toBeOnTheScreen();
+  });
+
   it("shows each candidate's jobs on the due date", async () => {
     const { user } = await renderForm();
 
