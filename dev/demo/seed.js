@@ -55,8 +55,8 @@ async function seedDemo({ ports, databaseUrl, emailPrefix = '' }) {
   }
 
   for (const { id, crew } of properties) {
-    const items = Object.entries(crew).map(([trade, accountName]) => ({ trade, assignee_id: users[accountName].id }));
-    await owner.send('PUT', `/properties/${id}/default-assignees`, { items });
+    const entries = Object.entries(crew).map(([trade, accountName]) => [trade, users[accountName].id]);
+    await owner.send('PUT', `/properties/${id}/default-assignees`, { assignee_ids: Object.fromEntries(entries) });
   }
 
   await withConnection(databaseUrl, async (client) => {

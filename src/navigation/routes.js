@@ -1,5 +1,6 @@
 import { accountRoutes } from '../screens/account/routes';
 import { boardRoutes } from '../screens/board/routes';
+import { exportRoutes } from '../screens/export/routes';
 import { importRoutes } from '../screens/import/routes';
 import { inboxRoutes } from '../screens/inbox/routes';
 import { planningRoutes } from '../screens/planning/routes';
@@ -25,6 +26,7 @@ import { workRoutes } from '../screens/work/routes';
 const ROUTES = [
   ...accountRoutes,
   ...boardRoutes,
+  ...exportRoutes,
   ...importRoutes,
   ...inboxRoutes,
   ...planningRoutes,

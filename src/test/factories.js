@@ -21,7 +21,16 @@ export function createTokens({
 
 export function createAccount(overrides) {
   return {
-    user: { id: USER_ID, email: 'dana@example.com', display_name: 'Dana Ortiz', phone: '', language: 'en' },
+    user: {
+      id: USER_ID,
+      email: 'dana@example.com',
+      display_name: 'Dana Ortiz',
+      phone: '',
+      language: 'en',
+      email_work_updates: true,
+      email_reminders: true,
+      email_morning_summary: true,
+    },
     organization: { id: 'org-1', name: 'Alder Living', plan_status: 'active', trial_ends_at: '2027-01-01T00:00:00Z' },
     membership: { id: `membership-of-${USER_ID}`, trades: [], company: '', property_ids: [] },
     role: 'sm',
@@ -42,6 +51,7 @@ export function createMember(overrides) {
     property_ids: [],
     daily_capacity: 3,
     active: true,
+    editable: true,
     ...overrides,
   };
 }

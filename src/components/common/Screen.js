@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
+import PlanBanner from '../account/PlanBanner';
 import SyncPill from '../sync/SyncPill';
 import StackHeader from './StackHeader';
 import TabHeader from './TabHeader';
@@ -30,6 +31,7 @@ export default function Screen({ toolbar, footer, hasSyncPill = true, children, 
         <Header {...headerProps} />
         {toolbar}
       </View>
+      {isTab && <PlanBanner />}
       {hasSyncPill && <SyncPill />}
       <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>{children}</View>
       {Boolean(footer) && (
