@@ -18,9 +18,9 @@ export function useTaskActions() {
   const [sheet, setSheet] = useState(null);
   // The context holds the task's fields, because Android may deliver the photo only after a restart.
   const capture = usePhotoCapture('finishTask', (photos, task) => saveStatus(task, 'finished', { photos }));
-  const createContext = ({ id, turn_id, unit_number, trade }) => ({ id, turn_id, unit_number, trade });
+  const createContext = ({ punch_items, photos, notes, ...fields }) => fields;
 
-  const openSheet = (name, task) => setSheet({ name, task });
+  const openSheet = (name, task) => setSheet({ name, task, openedAt: Date.now() });
   const closeSheet = () => setSheet(null);
 
   /** Rejects when the phone cannot store the change. */

@@ -18,7 +18,8 @@ var (
 )
 
 func updateStatus(ctx context.Context, change *turnchange.Change, task *db.Task, update api.TaskUpdate) (turnchange.Entry, error) {
-	if change.Turn.Stage.IsClosed() {
+	isReassigned := update.ExpectedAssigneeID != nil && !optional.Equal(update.ExpectedAssigneeID, task.AssigneeID)
+	if isReassigned || change.Turn.Stage.IsClosed() {
 		return turnchange.Entry{}, turnchange.ErrTaskUpdated
 	}
 	change.OccurredAt = domain.ClampOccurredAt(update.OccurredAt, task.StatusChangedAt, change.Tx.Now)

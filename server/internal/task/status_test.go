@@ -89,6 +89,16 @@ func TestFormerAssigneeGetsConflict(t *testing.T) {
 	assert.Equal(t, "Change not applied — task was updated.", apiError.Message)
 }
 
+func TestManagerStatusForFormerAssigneeGetsConflict(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	path := org.CreateTurn(today).GetTaskPath(domain.TradeInspection)
+	apitest.Patch[api.Task](org.PM, path, apitest.Body{"assignee_id": org.Tech.UserID})
+
+	org.SM.Send(http.MethodPatch, path, apitest.Body{"status": "declined", "expected_assignee_id": org.SM.UserID}).
+		RequireError(http.StatusConflict, "task_updated")
+}
+
 func TestWorkerCannotWithdrawOwnTask(t *testing.T) {
 	t.Parallel()
 	org := apitest.NewServer(t).CreateOrganization()

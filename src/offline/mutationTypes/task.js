@@ -1,13 +1,18 @@
 export const taskMutationTypes = {
   /**
-   * payload: `{ taskId, trade, status, reason, hasUploadedPhoto }`. `hasUploadedPhoto` tells whether the
-   * server already had a photo of the task when the user finished it.
+   * payload: `{ taskId, assigneeId, trade, status, reason, hasUploadedPhoto }`. `hasUploadedPhoto` tells
+   * whether the server already had a photo of the task when the user finished it.
    */
   updateTaskStatus: {
     buildRequest: ({ occurredAt, payload }) => ({
       method: 'PATCH',
       url: `/tasks/${payload.taskId}`,
-      data: { status: payload.status, reason: payload.reason, occurred_at: occurredAt },
+      data: {
+        status: payload.status,
+        expected_assignee_id: payload.assigneeId,
+        reason: payload.reason,
+        occurred_at: occurredAt,
+      },
       expectedStatus: payload.status === 'declined' ? 204 : 200,
     }),
 

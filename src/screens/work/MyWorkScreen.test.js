@@ -119,6 +119,14 @@ describe('Accept, Start and Decline', () => {
     expect(listUpdates()).toMatchObject([{ status: 'accepted' }]);
   });
 
+  it('names the assignee for whom a status is meant', async () => {
+    const { pressButton, waitForUpdates } = await renderMyWork([{}]);
+
+    await pressButton('Accept');
+
+    await waitForUpdates([{ expected_assignee_id: 'user-1' }]);
+  });
+
   it('asks before a start before move-out', async () => {
     const { pressButton, listUpdates, waitForUpdates } = await renderMyWork([
       { status: 'accepted', move_out_date: '2027-01-13' },
