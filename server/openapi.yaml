@@ -1566,11 +1566,13 @@ components:
       type: object
       description: >-
         Either status, or any of assignee_id, due_date and scope, which only managers may send.
+        With expected_assignee_id, a status for a task that now has another assignee is a 409.
         A manager reopens a task with the status assigned and withdraws it with withdrawn.
         A due_date after the deadline extends it and needs a reason.
       properties:
         status: { $ref: '#/components/schemas/TaskStatus' }
         occurred_at: { $ref: '#/components/schemas/Timestamp' }
+        expected_assignee_id: { $ref: '#/components/schemas/ID' }
         assignee_id: { $ref: '#/components/schemas/ClearableID' }
         due_date: { $ref: '#/components/schemas/Date' }
         scope: { $ref: '#/components/schemas/Scope' }

@@ -1,7 +1,7 @@
 const SECTION_STATES = ['failed', 'rejected', 'pending'];
 
 /**
- * Turns the unsent mutations into list rows: for each state a header `{ id: state, count }`, then its
+ * Turns the unsent mutations into list rows: for each state a header `{ id: state, sectionMutations }`, then its
  * `{ id, mutations }` rows. Photos of the same owner share a row.
  */
 export function buildMutationRows(mutations) {
@@ -14,6 +14,6 @@ export function buildMutationRows(mutations) {
       row.mutations.push(mutation);
       rowsById.set(id, row);
     }
-    return rowsById.size === 0 ? [] : [{ id: state, count: sectionMutations.length }, ...rowsById.values()];
+    return rowsById.size === 0 ? [] : [{ id: state, sectionMutations }, ...rowsById.values()];
   });
 }

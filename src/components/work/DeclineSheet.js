@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
@@ -10,6 +11,7 @@ import { formatTaskTitle } from './taskText';
 
 export default function DeclineSheet({ task, actions, onClose }) {
   const { t } = useTranslation();
+  const isLocked = useDoubleTapLock(actions.sheet.openedAt);
   const form = useForm({ defaultValues: { reason: '' } });
   const submission = useFormSubmission(form, ({ reason }) =>
     actions.saveStatus(task, 'declined', { reason: reason.trim() }),
@@ -21,7 +23,15 @@ export default function DeclineSheet({ task, actions, onClose }) {
       subtitle={formatTaskTitle(t, task)}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<SubmitButton submission={submission} variant="danger" label={t('work.decline.confirm')} isQueued />}
+      footer={
+        <SubmitButton
+          submission={submission}
+          variant="danger"
+          label={t('work.decline.confirm')}
+          disabled={isLocked}
+          isQueued
+        />
+      }
     >
       <AppText color="secondaryText">{t('work.decline.message')}</AppText>
       <ReasonField form={form} isRequired={false} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useOwnerPhotos } from '../../hooks/useOwnerPhotos';
 import { useTaskPunchItems } from '../../hooks/usePunchItems';
 import { useSubmission } from '../../hooks/useSubmission';
@@ -21,6 +22,7 @@ export default function FinishSheet({ task, requestedAt, actions, onClose }) {
   const hasPhoto = photos.length > 0;
   const hasUploadedPhoto = photos.some((photo) => photo.upload_state === 'uploaded');
   const submission = useSubmission(() => actions.saveStatus(task, 'finished', { hasUploadedPhoto }));
+  const isLocked = useDoubleTapLock(actions.sheet.openedAt);
   const { isSaving } = actions.capture;
   const kind = task.trade === 'inspection' ? 'inspection' : 'job';
 
@@ -36,7 +38,7 @@ export default function FinishSheet({ task, requestedAt, actions, onClose }) {
               submission={submission}
               icon="checkmark"
               label={t(`work.finish.${kind}.confirm`)}
-              disabled={isSaving}
+              disabled={isSaving || isLocked}
               isQueued
             />
           )}

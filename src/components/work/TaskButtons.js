@@ -2,25 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsBefore } from '../../hooks/useIsBefore';
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useSession } from '../../hooks/useSession';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import { canWalkUnit, getWalkParams } from './taskWalk';
-
-/** The next step's button replaces the pressed one, and stays disabled for this long against a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The assignee's next steps. `actions` is a result of useTaskActions. A card `isCompact`, and leaves out the rare steps. */
 export default function TaskButtons({ task, actions, isCompact = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useSession();
-  const [lockedUntil, setLockedUntil] = useState(0);
-  const isLocked = useIsBefore(lockedUntil);
+  const [tappedAt, setTappedAt] = useState(0);
+  const isLocked = useDoubleTapLock(tappedAt);
 
   function advanceStatus(status) {
-    setLockedUntil(Date.now() + DOUBLE_TAP_INTERVAL_MS);
+    setTappedAt(Date.now());
     actions.requestStatus(task, status);
   }
 

@@ -6,13 +6,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSession } from '../../hooks/useSession';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
-import IconTile from '../common/IconTile';
-import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
 import ScrollContent from '../common/ScrollContent';
 import TaskPunchList from '../punch/TaskPunchList';
 import WalkHistory from '../walk/WalkHistory';
 import BlockedFinishNotice from './BlockedFinishNotice';
+import ReportProblemRow from './ReportProblemRow';
 import TaskDetailRows from './TaskDetailRows';
 import TaskNotes from './TaskNotes';
 import TaskPhotos from './TaskPhotos';
@@ -42,15 +40,7 @@ export default function TaskContent({ task, actions, onRefresh }) {
         />
       )}
       <TaskDetailRows task={task} />
-      {isUnfinished(task) && (
-        <ListGroup>
-          <ListRow
-            title={t('work.problem.title')}
-            leading={<IconTile icon="warning" tone="amber" />}
-            onPress={() => actions.openSheet('problem', task)}
-          />
-        </ListGroup>
-      )}
+      {isUnfinished(task) && <ReportProblemRow taskId={task.id} onPress={() => actions.openSheet('problem', task)} />}
       <TaskPunchList task={task} requestedAt={requestedAt} />
       <TaskPhotos task={task} requestedAt={requestedAt} />
       {canWalk && <WalkHistory turnId={task.turn_id} />}

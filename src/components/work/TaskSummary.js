@@ -24,7 +24,7 @@ export default function TaskSummary({ task }) {
 
   return (
     <SummaryCard>
-      <View>
+      <View style={styles.titles}>
         <View style={styles.titleRow}>
           <AppText variant="display">{t(`trades.${task.trade}`)}</AppText>
           <TaskStatusBadge task={task} />
@@ -49,12 +49,13 @@ export default function TaskSummary({ task }) {
 }
 
 const styles = StyleSheet.create({
+  titles: { gap: 4 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
+    gap: 6,
   },
   dates: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
   date: { width: '50%', paddingRight: 8 },

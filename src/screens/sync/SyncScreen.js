@@ -27,7 +27,14 @@ export default function SyncScreen() {
     if (item.mutations) {
       return <MutationCard mutations={item.mutations} onDismiss={() => setMutationsToDismiss(item.mutations)} />;
     }
-    return <SectionHeader title={`${t(`sync.sections.${item.id}`)} · ${item.count}`} />;
+    const { id: state, sectionMutations } = item;
+    const dismissAll = { label: t('sync.dismiss.all'), onPress: () => setMutationsToDismiss(sectionMutations) };
+    return (
+      <SectionHeader
+        title={`${t(`sync.sections.${state}`)} · ${sectionMutations.length}`}
+        action={state === 'rejected' && sectionMutations.length > 1 && dismissAll}
+      />
+    );
   }
 
   return (
@@ -54,9 +61,9 @@ export default function SyncScreen() {
       />
       {mutationsToDismiss && (
         <ConfirmSheet
-          title={t('sync.dismiss.title')}
+          title={t('sync.dismiss.title', { count: mutationsToDismiss.length })}
           message={t('sync.dismiss.message')}
-          confirmLabel={t('sync.dismiss.confirm')}
+          confirmLabel={t('sync.dismiss.confirm', { count: mutationsToDismiss.length })}
           isDestructive
           isQueued
           onConfirm={() => Promise.all(mutationsToDismiss.map(({ id }) => dispatch(dismissMutation(id))))}

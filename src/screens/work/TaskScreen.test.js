@@ -24,7 +24,7 @@ async function renderTask(overrides, { role = 'tech', responses } = {}) {
   });
   return {
     ...phone,
-    pressButton: async (name) => phone.user.press(await screen.findByRole('button', { name })),
+    pressButton: async (name) => phone.user.press(await screen.findByRole('button', { name, disabled: false })),
     waitForRequest: (route, data) => waitFor(() => expect(phone.server.listRequests(route)).toMatchObject([{ data }])),
   };
 }
@@ -93,6 +93,16 @@ describe('Report a problem', () => {
     await pressButton('Send report');
 
     await waitForRequest('POST /tasks/task-1/problem', { category: 'waiting_for_part', reason: 'Mixer valve' });
+  });
+
+  it('shows the report on the task afterwards', async () => {
+    const { user, pressButton } = await renderTask();
+
+    await pressButton('Report a problem');
+    await user.press(screen.getByRole('radio', { name: 'No access' }));
+    await pressButton('Send report');
+
+    expect(await screen.findByText(/^You reported: No access · /)).toBeOnTheScreen();
   });
 
   it('needs details for another problem', async () => {
