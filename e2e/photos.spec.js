@@ -1,0 +1,21 @@
+const { test, expect, setOffline } = require('./support/fixtures');
+const { addPhotos } = require('./support/photos');
+
+test('photos added offline are resized, survive a restart and open in the viewer', async ({ org, openApp }) => {
+  const taskPath = `/tasks/${(await org.createTurn()).tasks[0].id}`;
+  const page = await openApp(org.tech, taskPath);
+  const addButton = page.getByRole('button', { name: 'Add photo' });
+  await addButton.waitFor();
+
+  await setOffline(page, true);
+  await addPhotos(addButton, 2, { width: 2560, height: 640 });
+  await expect(page.getByRole('button', { name: 'Photo 2, waiting to upload' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Photo 2' }).locator('img')).toHaveJSProperty('naturalWidth', 2048);
+  await page.reload();
+  await setOffline(page, false);
+
+  await page.getByRole('button', { name: 'Photo 2, uploaded' }).click();
+  await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('Luis Vega')).toBeVisible();
+  expect((await org.sm.send('GET', taskPath)).photos).toHaveLength(2);
+});
