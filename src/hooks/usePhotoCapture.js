@@ -92,18 +92,22 @@ export function usePhotoCapture(captureKey, onCapture) {
     }
   }
 
-  async function deliverPendingImages() {
-    const request = await dispatch(readDraft(REQUEST_DRAFT_KEY));
-    const images = request?.captureKey === captureKey ? await camera.getPendingImages() : [];
-    if (images.length > 0) {
-      await deliverImages(images, request);
+  const recoverCapture = useEffectEvent(async (request) => {
+    try {
+      const images = await camera.getPendingImages();
+      if (images.length > 0) {
+        await deliverImages(images, request);
+      }
+    } catch {
+      showFailure();
     }
-  }
+  });
 
-  const recoverCapture = useEffectEvent(() => deliverPendingImages().catch(showFailure));
   useEffect(() => {
-    recoverCapture();
-  }, [captureKey]);
+    dispatch(readDraft(REQUEST_DRAFT_KEY)).then(
+      (request) => request?.captureKey === captureKey && recoverCapture(request),
+    );
+  }, [captureKey, dispatch]);
 
   return {
     addPhotos: (context, limit = DEFAULT_LIMIT) => setPrompt({ context, limit, isCameraDenied: false }),

@@ -19,14 +19,12 @@ var errTooManyPhotos = apperror.New(apperror.Invalid, "too_many_photos", "A task
 // lockOwner checks that the actor may add the photo to its owner, and runs action under the system role with
 // the owner's turn locked. A photo has no audit entry and does not affect the stage.
 func lockOwner(ctx context.Context, tx *db.Tx, form uploadForm, action func(*turnchange.Change) error) error {
-	runAction := func(change *turnchange.Change) (turnchange.Entry, error) { return turnchange.Entry{}, action(change) }
-
 	var turnID uuid.UUID
 	var err error
 	switch form.ownerType {
 	case OwnerTask:
 		return turnchange.ApplyToTask(ctx, tx, form.ownerID, func(change *turnchange.Change, _ *db.Task) (turnchange.Entry, error) {
-			return runAction(change)
+			return turnchange.Entry{}, action(change)
 		})
 	case OwnerWalk:
 		turnID, err = tx.GetWalkPhotoTurnID(ctx, db.GetWalkPhotoTurnIDParams{WalkID: form.ownerID, PhotoID: form.id})
@@ -36,7 +34,9 @@ func lockOwner(ctx context.Context, tx *db.Tx, form uploadForm, action func(*tur
 	if err != nil {
 		return fmt.Errorf("get turn of %s %s: %w", form.ownerType, form.ownerID, err)
 	}
-	return turnchange.Apply(ctx, tx, turnID, runAction)
+	return turnchange.Apply(ctx, tx, turnID, func(change *turnchange.Change) (turnchange.Entry, error) {
+		return turnchange.Entry{}, action(change)
+	})
 }
 
 // getPunchItemTurnID finds an item that the actor sees, or that the actor reported for someone else's trade.
