@@ -1,5 +1,5 @@
 const { test, expect, setOffline } = require('./support/fixtures');
-const { addPhotos } = require('./support/photos');
+const { addPhotos, uploadPhoto } = require('./support/photos');
 
 test('photos added offline are resized, survive a restart and open in the viewer', async ({ org, openApp }) => {
   const taskPath = `/tasks/${(await org.createTurn()).tasks[0].id}`;
@@ -18,4 +18,22 @@ test('photos added offline are resized, survive a restart and open in the viewer
   await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
   await expect(page.getByRole('dialog').getByText('Luis Vega')).toBeVisible();
   expect((await org.sm.send('GET', taskPath)).photos).toHaveLength(2);
+});
+
+test('a thumbnail that could not load appears after reconnection', async ({ org, openApp }) => {
+  const [task] = (await org.createTurn()).tasks;
+  await uploadPhoto(org.tech, 'task', task.id);
+  const page = await openApp(org.tech, `/tasks/${task.id}`);
+  const thumbnail = page.getByRole('button', { name: 'Photo 1, uploaded' }).locator('img');
+  await thumbnail.waitFor();
+  await setOffline(page, true);
+  await page.reload();
+  await page
+    .getByText(/^Offline/)
+    .last()
+    .waitFor();
+
+  await setOffline(page, false);
+
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 512);
 });

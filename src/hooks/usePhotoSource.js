@@ -28,7 +28,14 @@ export function usePhotoSource({ id, fileName }, variant) {
     }
 
     let isCurrent = true;
-    resolveSource().then((resolvedSource) => isCurrent && setSource(resolvedSource));
+    resolveSource().then((nextSource) => {
+      if (isCurrent) {
+        // A new source loads again. That is the retry on reconnection, but offline it would lose a loaded image.
+        setSource((previousSource) =>
+          !isOnline && previousSource?.uri === nextSource.uri ? previousSource : nextSource,
+        );
+      }
+    });
     return () => {
       isCurrent = false;
     };

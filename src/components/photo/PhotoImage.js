@@ -12,26 +12,28 @@ import Icon from '../common/Icon';
 export default function PhotoImage({ photo, variant }) {
   const { t } = useTranslation();
   const source = usePhotoSource(photo, variant);
-  const [status, setStatus] = useState('loading');
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedSource, setFailedSource] = useState();
+  const hasFailed = source === failedSource;
   const isThumbnail = variant === 'thumbnail';
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
-      {status === 'loading' && !isThumbnail && <ActivityIndicator aria-label={t('common.loading')} />}
-      {status === 'failed' && <Icon name="image-outline" size={isThumbnail ? 24 : 44} color="secondaryText" />}
-      {status === 'failed' && !isThumbnail && (
+      {!isLoaded && !hasFailed && !isThumbnail && <ActivityIndicator aria-label={t('common.loading')} />}
+      {hasFailed && <Icon name="image-outline" size={isThumbnail ? 24 : 44} color="secondaryText" />}
+      {hasFailed && !isThumbnail && (
         <AppText color="secondaryText" style={styles.message}>
           {t('photo.loadFailed')}
         </AppText>
       )}
-      {source && (
+      {source && !hasFailed && (
         <Image
           accessibilityLabel=""
           source={source}
           contentFit={isThumbnail ? 'cover' : 'contain'}
-          onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
-          style={[StyleSheet.absoluteFill, status === 'failed' && styles.hidden]}
+          onLoad={() => setIsLoaded(true)}
+          onError={() => setFailedSource(source)}
+          style={StyleSheet.absoluteFill}
         />
       )}
     </View>
@@ -41,5 +43,4 @@ export default function PhotoImage({ photo, variant }) {
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', gap: 8, pointerEvents: 'none' },
   message: { paddingHorizontal: spacing.gutter, textAlign: 'center' },
-  hidden: { opacity: 0 },
 });
