@@ -3,6 +3,8 @@ const { test: baseTest, expect } = require('@playwright/test');
 const { createOrganization, createUser, findSignInCode } = require('./api');
 const { API_URL, APP_URL } = require('./settings');
 
+const networksByPage = new WeakMap();
+
 const test = baseTest.extend({
   /** A new organization; see createOrganization. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
@@ -32,6 +34,7 @@ const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
+      await routeWebSockets(page);
       await page.goto(path);
       return page;
     });
@@ -50,10 +53,26 @@ async function signIn(page, email) {
   await codeField.fill(await findSignInCode(email));
 }
 
-/** Cuts or restores the page's HTTP connection to the API. The app itself still loads, as it does on a phone. */
+/** Passes the page's WebSockets through to the server, so that setOffline can close them. */
+async function routeWebSockets(page) {
+  const network = { isOffline: false, sockets: [] };
+  networksByPage.set(page, network);
+  await page.routeWebSocket(/\/socket\.io\//, async (socket) => {
+    if (network.isOffline) {
+      await socket.close();
+    } else {
+      network.sockets.push(socket, socket.connectToServer());
+    }
+  });
+}
+
+/** Cuts or restores the page's requests and WebSocket to the API. The app itself still loads, as it does on a phone. */
 async function setOffline(page, isOffline) {
+  const network = networksByPage.get(page);
+  network.isOffline = isOffline;
   if (isOffline) {
     await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+    await Promise.all(network.sockets.splice(0).map((socket) => socket.close()));
   } else {
     await page.unroute(`${API_URL}/**`);
   }

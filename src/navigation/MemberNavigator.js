@@ -1,17 +1,34 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
+import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
+import { useSession } from '../hooks/useSession';
+import { startLiveUpdates } from '../store/liveUpdates';
 import { useTheme } from '../theme/ThemeContext';
 import { createLinking } from './linking';
 import { listRoutes } from './routes';
 import TabNavigator from './TabNavigator';
+import { usePushNavigation } from './usePushNavigation';
 
 const Stack = createNativeStackNavigator();
 
-export default function MemberNavigator({ role }) {
+export default function MemberNavigator({ incomingLinks }) {
   const { colors, isDark } = useTheme();
-  const linking = useMemo(() => createLinking(role), [role]);
+  const { membershipId, role } = useSession();
+  const dispatch = useDispatch();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const linking = useMemo(
+    () => createLinking(role, incomingLinks, navigationRef),
+    [role, incomingLinks, navigationRef],
+  );
+
+  useEffect(() => dispatch(startLiveUpdates(membershipId)), [dispatch, membershipId]);
+  usePushNavigation(navigationRef, isReady);
+  useOfflinePrefetch();
+
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -19,7 +36,7 @@ export default function MemberNavigator({ role }) {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {listRoutes(role).stackRoutes.map(({ name, component, isModal }) => (

@@ -19,6 +19,8 @@ import (
 	"turnstead/internal/httpserver"
 	"turnstead/internal/jobs"
 	"turnstead/internal/mail"
+	"turnstead/internal/notification"
+	"turnstead/internal/realtime"
 	"turnstead/internal/storage"
 	"turnstead/internal/turn"
 )
@@ -54,15 +56,22 @@ func Serve(ctx context.Context, settings config.Server, receiptVerifier billing.
 		return err
 	}
 	defer pool.Close()
+	queueName, err := jobs.GetQueueName(ctx, pool)
+	if err != nil {
+		return err
+	}
 
+	tokenIssuer := auth.TokenIssuer{Secret: []byte(settings.JWTSecret), Now: time.Now}
+	hub := realtime.NewHub(pool, tokenIssuer)
 	dependencies := httpserver.Dependencies{
 		Settings:        settings,
 		Pool:            pool,
-		TokenIssuer:     auth.TokenIssuer{Secret: []byte(settings.JWTSecret), Now: time.Now},
+		TokenIssuer:     tokenIssuer,
 		MailSender:      mailSender,
 		MailCatalog:     mailCatalog,
 		PhotoStorage:    photoStorage,
 		ReceiptVerifier: receiptVerifier,
+		SocketHandler:   hub,
 	}
 	router, err := httpserver.NewRouter(dependencies)
 	if err != nil {
@@ -71,17 +80,26 @@ func Serve(ctx context.Context, settings config.Server, receiptVerifier billing.
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, settings.HTTPAddr, router) })
-	group.Go(func() error { return jobs.Run(ctx, settings.RedisURL, listJobs(dependencies)) })
+	group.Go(func() error { return jobs.Run(ctx, settings.RedisURL, queueName, listJobs(dependencies)) })
+	group.Go(func() error {
+		hub.Run(ctx)
+		return nil
+	})
 	return group.Wait()
 }
 
 func listJobs(dependencies httpserver.Dependencies) []jobs.Job {
+	pool := dependencies.Pool
+	mailer := notification.Mailer{Pool: pool, Sender: dependencies.MailSender, Catalog: dependencies.MailCatalog}
+	recordMoveOuts := func(ctx context.Context) error { return turn.RecordMoveOuts(ctx, pool) }
+	deleteExpiredRows := func(ctx context.Context) error { return jobs.DeleteExpiredRows(ctx, pool) }
 	return []jobs.Job{
-		{
-			Name:     "record_move_outs",
-			Interval: time.Minute,
-			Run:      func(ctx context.Context) error { return turn.RecordMoveOuts(ctx, dependencies.Pool) },
-		},
+		{Name: "record_move_outs", Interval: time.Minute, Run: recordMoveOuts},
+		{Name: "create_reminders", Interval: 5 * time.Minute, Run: mailer.CreateReminders},
+		{Name: "queue_morning_summaries", Interval: 5 * time.Minute, Run: mailer.QueueMorningSummaries},
+		{Name: "queue_update_emails", Interval: 15 * time.Second, Run: mailer.QueueUpdateEmails},
+		{Name: "deliver_emails", Interval: 15 * time.Second, Run: mailer.DeliverEmails},
+		{Name: "delete_expired_rows", Interval: time.Hour, Run: deleteExpiredRows},
 	}
 }
 

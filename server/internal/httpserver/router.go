@@ -33,6 +33,8 @@ type Dependencies struct {
 	PhotoStorage *storage.Directory
 	// ReceiptVerifier is nil when no billing provider is configured.
 	ReceiptVerifier billing.ReceiptVerifier
+	// SocketHandler serves /socket.io/. Without it the router has no live updates.
+	SocketHandler http.Handler
 }
 
 // NewRouter returns the handler of every operation in openapi.yaml.
@@ -51,18 +53,25 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		router.Use(allowOrigins(origins))
 	}
 	router.Use(middleware.SetHeader("X-Content-Type-Options", "nosniff"))
-	router.Use(func(next http.Handler) http.Handler { return gzhttp.GzipHandler(next) })
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) { writeError(w, r, apperror.ErrNotFound) })
+	if dependencies.SocketHandler != nil {
+		router.Handle("/socket.io/", dependencies.SocketHandler)
+	}
 
 	strictHandler := api.NewStrictHandlerWithOptions(newFeatureHandlers(dependencies), nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeInvalidRequest,
 		ResponseErrorHandlerFunc: writeError,
 	})
-	return api.HandlerWithOptions(strictHandler, api.ChiServerOptions{
-		BaseRouter:       router,
+	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{
+		BaseRouter:       router.With(compressResponse),
 		Middlewares:      []api.MiddlewareFunc{guard.wrapHandler},
 		ErrorHandlerFunc: writeInvalidRequest,
-	}), nil
+	})
+	return router, nil
+}
+
+func compressResponse(next http.Handler) http.Handler {
+	return gzhttp.GzipHandler(next)
 }
 
 // readForwardedIP takes the client IP from X-Forwarded-For, but only on a connection from trustedProxies.

@@ -3,6 +3,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -11,7 +12,14 @@ import (
 	"turnstead/internal/config"
 )
 
-const sendTimeout = 10 * time.Second
+const (
+	sendTimeout = 10 * time.Second
+	// statusServiceUnavailable is the reply of an SMTP server that is closing the connection, to any command.
+	statusServiceUnavailable = 421
+)
+
+// ErrRejected marks a failure that concerns one message or its recipient, so other messages can still be sent.
+var ErrRejected = errors.New("message rejected")
 
 // Message is a plain-text e-mail.
 type Message struct {
@@ -66,9 +74,29 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("set sender: %w", err)
 	}
 	if err := mimeMessage.To(message.To); err != nil {
-		return fmt.Errorf("set recipient: %w", err)
+		return fmt.Errorf("%w: set recipient: %w", ErrRejected, err)
 	}
 	mimeMessage.Subject(message.Subject)
 	mimeMessage.SetBodyString(gomail.TypeTextPlain, message.Body)
-	return s.client.DialAndSendWithContext(ctx, mimeMessage)
+
+	err := s.client.DialAndSendWithContext(ctx, mimeMessage)
+	switch {
+	case mimeMessage.IsDelivered():
+		// A failure to end the connection must not cause a second delivery.
+		return nil
+	case isRejection(err):
+		return fmt.Errorf("%w: %w", ErrRejected, err)
+	default:
+		return err
+	}
+}
+
+// isRejection reports whether err is the server's reply to the recipient or the content of a message.
+func isRejection(err error) bool {
+	sendError, ok := errors.AsType[*gomail.SendError](err)
+	if !ok || sendError.ErrorCode() == 0 || sendError.ErrorCode() == statusServiceUnavailable {
+		return false
+	}
+	return sendError.Reason == gomail.ErrSMTPRcptTo || sendError.Reason == gomail.ErrSMTPData ||
+		sendError.Reason == gomail.ErrSMTPDataClose
 }

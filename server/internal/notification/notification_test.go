@@ -67,6 +67,16 @@ func TestInboxPagesNewestFirst(t *testing.T) {
 	assert.Nil(t, secondPage.NextCursor)
 }
 
+func TestCancellationNotifiesManagerWithOwnTaskOnce(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	turn := org.CreateTurn("2027-01-11")
+
+	apitest.Post[api.Turn](org.PM, turn.Path+"/cancel", apitest.Body{"reason": "Resident renewed"})
+
+	assert.Equal(t, []string{"turn_cancelled"}, org.ListNotificationEvents(org.SM))
+}
+
 func TestMarkReadChangesOneNotification(t *testing.T) {
 	t.Parallel()
 	org := apitest.NewServer(t).CreateOrganization()

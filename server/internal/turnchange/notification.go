@@ -36,7 +36,10 @@ type notification struct {
 
 // NotifyUsers sends event to the active members among userIDs, never to the actor. task and params may be nil.
 func (c *Change) NotifyUsers(userIDs []uuid.UUID, event domain.NotificationEvent, task *db.Task, params domain.Params) {
-	recipientIDs := slices.DeleteFunc(slices.Clone(userIDs), func(userID uuid.UUID) bool { return userID == c.Tx.Actor.UserID })
+	recipientIDs := slices.DeleteFunc(slices.Clone(userIDs), func(userID uuid.UUID) bool {
+		// A person can have several tasks on a turn and also manage it, but it is cancelled only once.
+		return userID == c.Tx.Actor.UserID || (event == domain.EventTurnCancelled && c.hasNotification(userID, event))
+	})
 	if len(recipientIDs) == 0 {
 		return
 	}
@@ -49,6 +52,12 @@ func (c *Change) NotifyUsers(userIDs []uuid.UUID, event domain.NotificationEvent
 	}
 	maps.Copy(pending.params, params)
 	c.notifications = append(c.notifications, pending)
+}
+
+func (c *Change) hasNotification(userID uuid.UUID, event domain.NotificationEvent) bool {
+	return slices.ContainsFunc(c.notifications, func(pending notification) bool {
+		return pending.event == event && slices.Contains(pending.userIDs, userID)
+	})
 }
 
 // NotifyAssignee sends event to the task's current assignee, if it has one. params must hold nothing
@@ -101,7 +110,8 @@ func (c *Change) notifyNextAssignee() {
 			predecessorEnded = predecessorEnded || c.originalTasks[task.ID].Status.IsUnfinished()
 			continue
 		}
-		if predecessorEnded && c.Turn.MoveOutReached && task.Status != domain.StatusStarted {
+		isWaiting := task.Status != domain.StatusStarted || task.InspectionFailedAt != nil
+		if predecessorEnded && c.Turn.MoveOutReached && isWaiting {
 			c.NotifyAssignee(domain.EventPredecessorTasksFinished, task, nil)
 		}
 		return

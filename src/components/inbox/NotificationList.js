@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSession } from '../../hooks/useSession';
 import { listNotifications } from '../../store/api/notificationApi';
-import { spacing } from '../../theme/layout';
 import { countDays } from '../../utils/dates';
-import Button from '../common/Button';
+import NextPageButton from '../board/NextPageButton';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import SectionHeader from '../common/SectionHeader';
@@ -19,7 +17,7 @@ export default function NotificationList({ inbox, query, onOpen }) {
   const { formatDate } = useFormatter();
   const { isManager } = useSession();
   const rows = useMemo(() => groupByDay(listNotifications(inbox)), [inbox]);
-  const { hasNextPage, isError, isFetching, isFetchingNextPage, fetchNextPage, refetch } = query;
+  const { hasNextPage, isError, isFetching, fetchNextPage, refetch } = query;
 
   function formatDay({ date, today }) {
     const relativeName = [t('common.today'), t('inbox.yesterday')][countDays(date, today)];
@@ -44,17 +42,7 @@ export default function NotificationList({ inbox, query, onOpen }) {
           message={isManager ? t('inbox.empty.manager') : t('inbox.empty.worker')}
         />
       }
-      ListFooterComponent={
-        hasNextPage ? (
-          <Button
-            variant="secondary"
-            label={t('inbox.showOlder')}
-            isLoading={isFetchingNextPage}
-            onPress={fetchNextPage}
-            style={styles.footer}
-          />
-        ) : null
-      }
+      ListFooterComponent={<NextPageButton query={query} />}
       onEndReached={() => hasNextPage && !isFetching && !isError && fetchNextPage()}
       onRefresh={refetch}
     />
@@ -73,7 +61,3 @@ function groupByDay(notifications) {
   }
   return [...rowsByDate.values()].flat();
 }
-
-const styles = StyleSheet.create({
-  footer: { marginTop: spacing.cardGap },
-});

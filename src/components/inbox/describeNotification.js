@@ -38,6 +38,7 @@ export function describeNotification(notification, { t, formatDate }) {
     style.showsDueDate && t('inbox.due', { date: formatDate(params.due_date) }),
     params.deadline && t('inbox.deadline', { date: formatDate(params.deadline) }),
     params.category && params.category !== 'other' && t(`blockerCategories.${params.category}`),
+    params.count && t('inbox.punchItemCount', { count: params.count }),
     params.body && t('inbox.quote', { text: params.body }),
   ];
   return {

@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { CURSOR_PAGING } from './paging';
 
 export const {
   useListNotificationsInfiniteQuery,
@@ -8,7 +9,7 @@ export const {
   endpoints: (build) => ({
     listNotifications: build.infiniteQuery({
       query: ({ pageParam }) => ({ url: '/notifications', params: { cursor: pageParam } }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.next_cursor },
+      infiniteQueryOptions: CURSOR_PAGING,
       providesTags: ['Notification'],
     }),
     markNotificationRead: build.mutation({
