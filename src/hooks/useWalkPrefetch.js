@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { canWalkUnit } from '../components/work/taskWalk';
 import { isUnfinished } from '../config/tasks';
 import { walkApi } from '../store/api/walkApi';
 import { selectIsOnline } from '../store/slices/connectionSlice';
@@ -16,9 +17,7 @@ export function useWalkPrefetch(tasks = []) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const { role } = useSession();
-  const walkableTasks = tasks.filter(
-    (task) => isUnfinished(task) && (role !== 'vendor' || task.trade === 'inspection'),
-  );
+  const walkableTasks = tasks.filter((task) => isUnfinished(task) && canWalkUnit(task, role));
   const serializedTurnIds = JSON.stringify(
     [...new Set(walkableTasks.map((task) => task.turn_id))].slice(0, MAX_TURN_COUNT).sort(),
   );

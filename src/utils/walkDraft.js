@@ -2,6 +2,7 @@ import { CONDITIONS, isDefect, suggestTrade } from '../config/walkChecklist';
 import { createRoomKey, listRoomItems, sortRooms } from './walkRooms';
 
 export const NOT_APPLICABLE = 'not_applicable';
+export const WALK_DRAFT_KEY_PREFIX = 'walk/';
 
 /**
  * @typedef {object} WalkDraft An unsaved walk. It is immutable: an edit returns a new draft.
@@ -14,7 +15,7 @@ export const NOT_APPLICABLE = 'not_applicable';
  */
 
 export function getWalkDraftKey(turnId) {
-  return `walk/${turnId}`;
+  return WALK_DRAFT_KEY_PREFIX + turnId;
 }
 
 /** Returns the state of one checklist item. Its `condition` is null, NOT_APPLICABLE or one of CONDITIONS. */
@@ -32,8 +33,8 @@ export function listRatedEntries(draft) {
   return listEntries(draft).filter(({ condition }) => CONDITIONS.includes(condition));
 }
 
-export function listPhotos(draft, rooms) {
-  return listEntries(draft, rooms).flatMap(({ photos }) => photos);
+export function listPhotos(draft) {
+  return listEntries(draft).flatMap(({ photos }) => photos);
 }
 
 export function isOnPunchList(entry) {
@@ -63,9 +64,9 @@ export function addRoom(draft, type) {
   return { ...draft, rooms: sortRooms([...draft.rooms, room]), currentRoom: room };
 }
 
-/** Removes the current room with its inputs, and opens the room that takes its position. */
-export function removeCurrentRoom(draft) {
-  const rooms = draft.rooms.filter((room) => room !== draft.currentRoom);
-  const currentRoom = rooms[draft.rooms.indexOf(draft.currentRoom)] ?? rooms.at(-1);
-  return { ...draft, rooms, currentRoom, inputs: { ...draft.inputs, [draft.currentRoom]: {} } };
+/** Removes `room` with its inputs, and opens the room that takes its position. */
+export function removeRoom(draft, room) {
+  const rooms = draft.rooms.filter((otherRoom) => otherRoom !== room);
+  const currentRoom = rooms[draft.rooms.indexOf(room)] ?? rooms.at(-1);
+  return { ...draft, rooms, currentRoom, inputs: { ...draft.inputs, [room]: {} } };
 }

@@ -33,7 +33,7 @@ export default function PunchItemRow({ item, requestedAt, assigneeName, assignBu
       <View style={styles.fill}>
         <Touchable onPress={() => onOpen(item)} style={styles.summary}>
           <View style={[styles.fill, styles.texts]}>
-            <PunchDescription item={item} variant="strong" numberOfLines={3} />
+            <PunchDescription item={item} numberOfLines={3} />
             <AppText variant="metadata">{details.filter(Boolean).join(' · ')}</AppText>
             {badges.length > 0 && (
               <View style={styles.badges}>

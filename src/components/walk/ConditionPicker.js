@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONDITION_TONES, CONDITIONS } from '../../config/walkChecklist';
 import { radii, sizes } from '../../theme/layout';
@@ -8,10 +8,14 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
+/** At a large font scale, options of this width no longer fit in one row and wrap. */
+const MIN_OPTION_WIDTH = 80;
+
 /** Rates the item that `label` names. */
 export default function ConditionPicker({ label, value, onChange }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.options}>
@@ -29,7 +33,7 @@ export default function ConditionPicker({ label, value, onChange }) {
             aria-label={`${label}: ${name}`}
             aria-checked={isSelected}
             onPress={() => onChange(condition)}
-            style={[styles.option, optionColors]}
+            style={[styles.option, optionColors, { flexBasis }]}
           >
             {isSelected && <Icon name="checkmark" size={15} color={tone} />}
             <AppText variant="strong" color={isSelected ? tone : 'text'} style={styles.name}>
@@ -46,15 +50,14 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
     flexGrow: 1,
-    minWidth: '24%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderWidth: 1.5,
     borderRadius: radii.input,
   },
-  name: { fontSize: 14 },
+  name: { flexShrink: 1, fontSize: 14, lineHeight: 17, textAlign: 'center' },
 });

@@ -1,34 +1,25 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useDispatch } from 'react-redux';
 
+import { useStoredWalkDrafts } from '../../hooks/useStoredWalkDrafts';
 import { useWalks } from '../../hooks/useWalks';
-import { readDraft } from '../../store/drafts';
 import { isAccessError, translateError } from '../../utils/errors';
-import { getProgress, getWalkDraftKey } from '../../utils/walkDraft';
 import IconButton from '../common/IconButton';
 import IconTile from '../common/IconTile';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
 import SectionHeader from '../common/SectionHeader';
+import WalkDraftList from './WalkDraftList';
 import WalkHistoryRow from './WalkHistoryRow';
 
 /** A turn's walks and its unfinished draft, with a heading, for a ScrollContent. Someone who cannot walk sees nothing. */
 export default function WalkHistory({ turnId }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { query, walks } = useWalks(turnId);
-  const [draft, setDraft] = useState(null);
+  const drafts = useStoredWalkDrafts().filter(({ unit }) => unit.turnId === turnId);
   const { currentData: data, error, isFetching } = query;
-
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(readDraft(getWalkDraftKey(turnId))).then(setDraft);
-    }, [dispatch, turnId]),
-  );
 
   if (isAccessError(error)) {
     return null;
@@ -37,15 +28,8 @@ export default function WalkHistory({ turnId }) {
   return (
     <>
       <SectionHeader title={t('walk.history.title')} />
+      {drafts.length > 0 && <WalkDraftList drafts={drafts} />}
       <ListGroup>
-        {draft && (
-          <ListRow
-            title={t('walk.history.resume')}
-            subtitle={`${t(`walk.titles.${draft.kind}`)} · ${t('walk.progress', getProgress(draft))}`}
-            leading={<IconTile icon="play" tone="blue" />}
-            onPress={() => navigation.navigate('Walk', draft.unit)}
-          />
-        )}
         {walks.map((walk) => (
           <WalkHistoryRow
             key={walk.id}
@@ -54,7 +38,7 @@ export default function WalkHistory({ turnId }) {
             onPress={() => navigation.navigate('WalkDetail', { turnId, walkId: walk.id })}
           />
         ))}
-        {data && !draft && walks.length === 0 && (
+        {data && walks.length === 0 && (
           <ListRow
             title={t('walk.history.empty')}
             subtitle={t('walk.history.emptyHint')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_ROOM_COUNT, ROOM_ICONS } from '../../config/walkChecklist';
-import { addRoom, getProgress, removeCurrentRoom } from '../../utils/walkDraft';
+import { addRoom, getProgress, removeRoom } from '../../utils/walkDraft';
 import { getRoomLabel } from '../../utils/walkRooms';
 import ConfirmSheet from '../common/ConfirmSheet';
 import MenuSheet from '../common/MenuSheet';
@@ -15,8 +15,8 @@ export default function WalkMenu({ draft, sheetName, onChangeSheet, onUpdate, on
   const isRoomStarted = getProgress(draft, [draft.currentRoom]).checkedCount > 0;
   const confirmationProps = { isDestructive: true, isQueued: true, onClose: closeSheet };
 
-  function removeRoom() {
-    onUpdate(removeCurrentRoom);
+  function removeCurrentRoom() {
+    onUpdate((current) => removeRoom(current, draft.currentRoom));
   }
 
   const menuActions = [
@@ -30,7 +30,7 @@ export default function WalkMenu({ draft, sheetName, onChangeSheet, onUpdate, on
       label: removeLabel,
       icon: 'remove',
       disabled: draft.rooms.length === 1,
-      onPress: () => (isRoomStarted ? onChangeSheet('removeRoom') : removeRoom()),
+      onPress: () => (isRoomStarted ? onChangeSheet('removeRoom') : removeCurrentRoom()),
     },
     { label: t('walk.review.title'), icon: 'checkmark-done', onPress: () => onChangeSheet('review') },
     { label: t('walk.menu.discard'), icon: 'trash', isDestructive: true, onPress: () => onChangeSheet('discard') },
@@ -62,7 +62,7 @@ export default function WalkMenu({ draft, sheetName, onChangeSheet, onUpdate, on
           title={t('walk.menu.removeRoomTitle')}
           message={t('walk.menu.deletionWarning')}
           confirmLabel={removeLabel}
-          onConfirm={removeRoom}
+          onConfirm={removeCurrentRoom}
           {...confirmationProps}
         />
       );

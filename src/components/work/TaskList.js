@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsQueueDelayed } from '../../hooks/useIsQueueDelayed';
+import { useStoredWalkDrafts } from '../../hooks/useStoredWalkDrafts';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { useTasksWithMutations } from '../../hooks/useTasksWithMutations';
 import AppText from '../common/AppText';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
+import WalkDraftList from '../walk/WalkDraftList';
 import TaskActionSheet from './TaskActionSheet';
 import TaskCard from './TaskCard';
 import { buildTaskRows } from './taskGroups';
@@ -19,6 +21,7 @@ export default function TaskList({ serverTasks, requestedAt, onRefresh }) {
   const rows = useMemo(() => buildTaskRows(tasks), [tasks]);
   const actions = useTaskActions();
   const isQueueDelayed = useIsQueueDelayed();
+  const walkDrafts = useStoredWalkDrafts();
   const sheetTask = tasks.find(({ id }) => id === actions.sheet?.task.id) ?? actions.sheet?.task;
 
   function renderRow({ item: { task, name, date, count } }) {
@@ -38,6 +41,7 @@ export default function TaskList({ serverTasks, requestedAt, onRefresh }) {
         data={rows}
         renderItem={renderRow}
         getItemType={({ task }) => (task ? 'task' : 'header')}
+        ListHeaderComponent={walkDrafts.length > 0 ? <WalkDraftList drafts={walkDrafts} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done"

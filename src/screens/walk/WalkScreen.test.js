@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import WalkHistory from '../../components/walk/WalkHistory';
 import { renderScreen } from '../../test/render';
 import { createPickedImage } from '../../test/services/camera';
+import { createList } from '../../test/testServer';
 import { createWalkList } from '../../test/walkFactories';
+import MyWorkScreen from '../work/MyWorkScreen';
 import WalkDetailScreen from './WalkDetailScreen';
 import WalkScreen from './WalkScreen';
 
@@ -220,6 +222,15 @@ it('offers to resume a draft from the history', async () => {
   await pressButtons(/Resume walk/);
 
   expect(navigationActions).toMatchObject([{ name: 'Walk', params: UNIT }]);
+});
+
+it('offers to resume a draft from My work after its task is gone', async () => {
+  const { services } = await renderWalk({ 'GET /tasks': createList([]) });
+  await pressButtons('Rest is good');
+
+  await restartApp(services, MyWorkScreen);
+
+  expect(await screen.findByText('Unit 204 · 5 of 42 items')).toBeOnTheScreen();
 });
 
 it('shows a queued walk with its photo without a network', async () => {
