@@ -80,16 +80,24 @@ test('the board searches, filters and remembers its filters', async ({ org, open
   await expect(getCard(page, '101')).toBeHidden();
 });
 
-test('every column of the board opens offline', async ({ org, openApp }) => {
+test('the board and a queued note are there after a restart offline', async ({ org, openApp }) => {
   await org.createTurn({ unitNumber: '101', moveOutDate: addDays(org.today, 5) });
   await org.createTurn({ unitNumber: '202' });
   const page = await openApp(org.sm, '/board');
   await getCard(page, '101').click();
   await page.getByText('Vacancy loss').waitFor();
-
   await setOffline(page, true);
-  await page.goto('/board');
-  await page.getByRole('tab', { name: 'Vacant 1' }).click();
+  await page.getByRole('button', { name: 'Add note' }).click();
+  await page.getByLabel('Note', { exact: true }).fill('Keys are at the office');
+  await page.getByRole('button', { name: 'Save note' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.waitForURL('**/board');
 
+  await page.reload();
+
+  await page.getByRole('tab', { name: 'Vacant 1' }).click();
   await expect(getCard(page, '202')).toBeInViewport({ ratio: 1 });
+  await getCard(page, '101').click();
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await expect(page.getByText('Keys are at the office')).toBeVisible();
 });

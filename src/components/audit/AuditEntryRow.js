@@ -28,12 +28,12 @@ const APPEARANCES_BY_CODE = {
   blocker_cleared: { icon: 'flag', tone: 'green' },
 };
 
-/** An audit entry that is not a note. `members` is undefined while the team is loading. */
-function AuditEntryRow({ entry, members, timeZone, isLast }) {
+/** An audit entry that is not a note. */
+function AuditEntryRow({ entry, getMemberName, timeZone, isLast }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const { actorName, summary, details } = describeEntry(entry, { t, formatter, members });
+  const { actorName, summary, details } = describeEntry(entry, { t, formatter, getMemberName });
 
   return (
     <View accessible style={styles.row}>

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useMembers } from '../../hooks/useMembers';
 import { useNotes } from '../../hooks/useNotes';
-import { useListMembersQuery } from '../../store/api/teamApi';
 import { useListAuditEntriesInfiniteQuery } from '../../store/api/turnApi';
 import NextPageButton from '../board/NextPageButton';
 import Card from '../common/Card';
@@ -15,7 +15,7 @@ import AuditEntryRow from './AuditEntryRow';
 export default function AuditTimeline({ turn }) {
   const { t } = useTranslation();
   const auditQuery = useListAuditEntriesInfiniteQuery(turn.id);
-  const members = useListMembersQuery().data?.items;
+  const { getMemberName } = useMembers();
   const pages = auditQuery.currentData?.pages;
   const serverEntries = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   const entries = useNotes(serverEntries, { turnId: turn.id, requestedAt: pages?.[0].requestedAt ?? 0 });
@@ -24,7 +24,15 @@ export default function AuditTimeline({ turn }) {
   function renderEntry(entry) {
     if (entry.kind !== 'note') {
       const isLast = entry === serverEntries.at(-1);
-      return <AuditEntryRow key={entry.id} entry={entry} members={members} timeZone={turn.time_zone} isLast={isLast} />;
+      return (
+        <AuditEntryRow
+          key={entry.id}
+          entry={entry}
+          getMemberName={getMemberName}
+          timeZone={turn.time_zone}
+          isLast={isLast}
+        />
+      );
     }
     const task = turn.tasks.find(({ id }) => id === entry.task_id);
     return (

@@ -35,6 +35,13 @@ it("shows an entry's time in the property's time zone", async () => {
   expect(await screen.findByText(/Luis Vega · Jan 4, 10:00\sAM/)).toBeOnTheScreen();
 });
 
+it('names the assignee in the params of an entry', async () => {
+  const params = { trade: 'paint', assignee_id: 'user-3' };
+  await renderActivity(createList([createNote({ kind: 'schedule_edit', code: 'task_updated', params })]));
+
+  expect(await screen.findByText('Assigned to Ana Ruiz')).toBeOnTheScreen();
+});
+
 it('strikes a deleted note through', async () => {
   await renderActivity(createList([createNote({ retracted: true })]));
 

@@ -11,7 +11,7 @@ const SIDE_EFFECT_PARAMS = ['to_deadline', 'to_stage'];
 const ASSIGNEE_STEP_CODES = ['task_accepted', 'task_declined', 'task_started', 'task_finished'];
 
 /** Returns the `actorName`, `summary` and `details` of an audit entry, in the language of `t` and `formatter`. */
-export function describeEntry(entry, { t, formatter, members }) {
+export function describeEntry(entry, { t, formatter, getMemberName }) {
   const { code, params } = entry;
   const values = Object.fromEntries(
     Object.entries(params).map(([name, value]) => [
@@ -19,7 +19,7 @@ export function describeEntry(entry, { t, formatter, members }) {
       isCleared(value) ? '' : formatParam(name, value, t, formatter),
     ]),
   );
-  values.assignee = findMemberName(params.assignee_id, members, t);
+  values.assignee = getMemberName(params.assignee_id);
 
   const details = [...(DETAIL_PARAMS_BY_CODE[code] ?? []), ...SIDE_EFFECT_PARAMS]
     .filter((name) => name in params)
@@ -57,11 +57,4 @@ function formatParam(name, value, t, { formatDate, formatDollars }) {
     return t(`stages.${value}`);
   }
   return name === 'trade' ? t(`trades.${value}`) : value;
-}
-
-function findMemberName(userId, members, t) {
-  if (!members) {
-    return t('audit.teamMember');
-  }
-  return members.find((member) => member.user_id === userId)?.name || t('common.formerUser');
 }

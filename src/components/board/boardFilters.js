@@ -9,6 +9,16 @@ export const SORTS = ['deadline', 'lease_date', 'loss'];
 
 export const DEFAULT_FILTERS = { stages: [], flags: [], assigneeId: '', sort: 'deadline' };
 
+/** Returns the parameters of GET /turns for `filters`, except the stages. */
+export function createBoardParams({ flags, assigneeId, sort }, propertyId) {
+  return {
+    ...Object.fromEntries(flags.map((flag) => [flag, true])),
+    property_id: propertyId,
+    assignee_id: assigneeId || undefined,
+    sort,
+  };
+}
+
 export function countActiveFilters({ stages, flags, assigneeId }) {
   return flags.length + (stages.length > 0 ? 1 : 0) + (assigneeId ? 1 : 0);
 }

@@ -22,6 +22,6 @@ export default function AlertCard({ icon, tone, title, detail, action }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', padding: 12 },
-  texts: { flexGrow: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexBasis: 120 },
   button: { minHeight: sizes.touchTarget },
 });

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListMembersQuery } from '../../store/api/teamApi';
+import { useMembers } from '../../hooks/useMembers';
 import ButtonField from '../common/ButtonField';
 import AssigneeSheet from '../task/AssigneeSheet';
 
 /** Chooses who does a task of `trade`. `value` is a user id, or null for unassigned. */
 export default function AssigneeField({ trade, error, value, onChange }) {
   const { t } = useTranslation();
-  const assignee = useListMembersQuery().data?.items.find((member) => member.user_id === value);
+  const assignee = useMembers().findMember(value);
   const [isOpen, setIsOpen] = useState(false);
 
   return (

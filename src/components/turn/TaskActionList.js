@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { isUnfinished } from '../../config/tasks';
 import { OPEN_STAGES } from '../../config/turns';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useListMembersQuery } from '../../store/api/teamApi';
+import { useMembers } from '../../hooks/useMembers';
 import { callPhone } from '../../utils/phone';
 import Banner from '../common/Banner';
 import IconTile from '../common/IconTile';
@@ -18,7 +18,7 @@ export default function TaskActionList({ turn, task, onEdit, onClose }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
-  const assignee = useListMembersQuery().data?.items.find((member) => member.user_id === task.assignee_id);
+  const assignee = useMembers().findMember(task.assignee_id);
   const isEditable = isUnfinished(task);
 
   function openTask() {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTasksWithMutations } from '../../hooks/useTasksWithMutations';
 import { useGetTurnQuery, useUpdateTaskMutation } from '../../store/api/turnApi';
 import QueryContent from '../common/QueryContent';
 import Sheet from '../common/Sheet';
@@ -17,7 +18,7 @@ export default function TaskEditSheet({ turnId, taskId, onClose }) {
   const [updateTask] = useUpdateTaskMutation();
   const [editName, setEditName] = useState(null);
   const turn = turnQuery.currentData;
-  const task = turn?.tasks.find(({ id }) => id === taskId);
+  const task = useTasksWithMutations(turn?.tasks ?? [], turn?.requestedAt).find(({ id }) => id === taskId);
 
   const title = task ? t(`trades.${task.trade}`) : t('turn.task.title');
   const saveTask = (data, idempotencyKey) => updateTask({ turnId, taskId, data, idempotencyKey }).unwrap();

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { useTurnPunchItems } from '../../hooks/usePunchItems';
 import { useTasksWithMutations } from '../../hooks/useTasksWithMutations';
+import { useTurnExportActions } from '../../hooks/useTurnExportActions';
+import { baseApi } from '../../store/api/baseApi';
 import AuditTimeline from '../audit/AuditTimeline';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
@@ -23,10 +26,12 @@ import TurnTaskList from './TurnTaskList';
 /** The screen of a `turnQuery` that has data. */
 export default function TurnDetail({ turnQuery }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const serverTurn = turnQuery.currentData;
   const turn = { ...serverTurn, tasks: useTasksWithMutations(serverTurn.tasks, serverTurn.requestedAt) };
   const openPunchItemCount = useTurnPunchItems(serverTurn).filter((item) => !item.done).length;
+  const exportActions = useTurnExportActions(turn);
   const [tab, setTab] = useState('tasks');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [sheet, setSheet] = useState(null);
@@ -44,6 +49,12 @@ export default function TurnDetail({ turnQuery }) {
     { value: 'walks', label: t('turn.tabs.walks') },
     { value: 'activity', label: t('turn.tabs.activity') },
   ];
+
+  /** The tag also refetches the open tab's data. */
+  function refreshTurn() {
+    dispatch(baseApi.util.invalidateTags([{ type: 'Turn', id: turn.id }]));
+    return turnQuery.refetch();
+  }
 
   function startWalk() {
     navigation.navigate('Walk', {
@@ -72,7 +83,7 @@ export default function TurnDetail({ turnQuery }) {
     >
       <QueryContent query={turnQuery}>
         {() => (
-          <ScrollContent onRefresh={turnQuery.refetch}>
+          <ScrollContent onRefresh={refreshTurn}>
             <TurnSummary turn={turn} onOpenSheet={openSheet} />
             <TurnAlerts turn={turn} onOpenSheet={openSheet} />
             <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
@@ -87,7 +98,7 @@ export default function TurnDetail({ turnQuery }) {
         <MenuSheet
           title={t('turn.actions.title')}
           subtitle={title}
-          actions={listTurnActions(turn, t, openSheet, [historyAction])}
+          actions={listTurnActions(turn, t, openSheet, [historyAction, ...exportActions])}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import BoardColumns from '../../components/board/BoardColumns';
-import { countActiveFilters, DEFAULT_FILTERS, listVisibleStages } from '../../components/board/boardFilters';
+import {
+  countActiveFilters,
+  createBoardParams,
+  DEFAULT_FILTERS,
+  listVisibleStages,
+} from '../../components/board/boardFilters';
 import BoardFilterSheet from '../../components/board/BoardFilterSheet';
 import EmptyBoard from '../../components/board/EmptyBoard';
 import StageChips from '../../components/board/StageChips';
@@ -32,15 +37,11 @@ export default function BoardScreen({ navigation }) {
   const search = useDebouncedValue(searchText?.trim() || undefined, SEARCH_DELAY_MS);
 
   const stages = listVisibleStages(filters);
-  const params = {
-    ...Object.fromEntries(filters.flags.map((flag) => [flag, true])),
-    property_id: propertyId,
-    assignee_id: filters.assigneeId || undefined,
-    search,
-  };
-  const boardQuery = useBoardColumns(stages, { ...params, sort: filters.sort });
+  const params = { ...createBoardParams(filters, propertyId), search };
+  const boardQuery = useBoardColumns(stages, params);
   const columns = boardQuery.currentData?.columns;
-  const [selectedStage, selectStage] = useSelectedStage(stages, columns, JSON.stringify([stages, params]));
+  const filterKey = JSON.stringify({ ...params, sort: undefined, stages });
+  const [selectedStage, selectStage] = useSelectedStage(stages, columns, filterKey);
 
   const filterCount = countActiveFilters(filters);
   const isFiltered = filterCount > 0 || Boolean(search);

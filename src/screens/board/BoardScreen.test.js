@@ -218,6 +218,17 @@ it('offers to schedule a turn when there is none', async () => {
   expect(navigationActions).toMatchObject([{ name: 'ScheduleTurn' }]);
 });
 
+it('opens from the cache after a restart without a connection', async () => {
+  const { server, services } = await renderBoard([createBoardTurn('204')]);
+  await screen.findByText('Unit 204');
+  screen.unmount();
+  server.isReachable = false;
+
+  await renderBoard([], { services });
+
+  expect(await screen.findByText('Unit 204')).toBeOnTheScreen();
+});
+
 it('loads the board on Retry after a server error', async () => {
   const { user, server } = await renderBoard([], { responses: { 'GET /turns': createErrorResponse(500, 'internal') } });
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
