@@ -6,10 +6,10 @@ import { useTurnMutation } from '../../hooks/useTurnMutation';
 import ChipField from '../common/ChipField';
 import DateField from '../common/DateField';
 import FormField from '../common/FormField';
+import ScopeField from '../planning/ScopeField';
 import AssigneeField from './AssigneeField';
 import DeadlineExtension from './DeadlineExtension';
 import FormSheet from './FormSheet';
-import ScopeField from './ScopeField';
 
 export default function AddTaskSheet({ turn, ...sheetProps }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export default function AddTaskSheet({ turn, ...sheetProps }) {
       {...sheetProps}
     >
       <FormField as={ChipField} form={form} name="trade" label={t('turn.task.trade')} options={tradeOptions} />
-      <ScopeField form={form} />
+      <FormField as={ScopeField} form={form} name="scope" trade={trade} />
       <FormField as={AssigneeField} form={form} name="assignee_id" trade={trade} />
       <FormField
         as={DateField}

@@ -32,7 +32,7 @@ export default function RescheduleSheet({ turn, mode, ...sheetProps }) {
   // Without a date, the server suggests one from the forecast.
   const request = { ...(date && { [fieldName]: date }), ...(isLeaseDateEdited && { lease_date: leaseDate }) };
   const previewQuery = usePreviewRescheduleQuery({ turnId: turn.id, data: request });
-  // The previous preview stays while the next one loads, so that the fields below it do not move.
+  // The previous preview stays while the next one loads, so that the fields that depend on it stay mounted.
   const preview = previewQuery.isFetching ? previewQuery.data : previewQuery.currentData;
 
   return (
@@ -67,10 +67,10 @@ export default function RescheduleSheet({ turn, mode, ...sheetProps }) {
           isClearable
         />
       )}
+      {preview?.reason_required && <ReasonField form={form} />}
       <QueryContent query={{ ...previewQuery, currentData: preview }} skeletonShape="rows">
         {() => <ReschedulePreview turn={turn} preview={preview} />}
       </QueryContent>
-      {preview?.reason_required && <ReasonField form={form} />}
     </FormSheet>
   );
 }

@@ -1,8 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import FormField from '../common/FormField';
+import ScopeField from '../planning/ScopeField';
 import FormSheet from './FormSheet';
-import ScopeField from './ScopeField';
 
 export default function TaskScopeSheet({ task, ...sheetProps }) {
   const { t } = useTranslation();
@@ -10,7 +11,7 @@ export default function TaskScopeSheet({ task, ...sheetProps }) {
 
   return (
     <FormSheet title={t('turn.task.editScope')} form={form} submitLabel={t('common.save')} {...sheetProps}>
-      <ScopeField form={form} autoFocus />
+      <FormField as={ScopeField} form={form} name="scope" trade={task.trade} />
     </FormSheet>
   );
 }

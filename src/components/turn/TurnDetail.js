@@ -74,7 +74,7 @@ export default function TurnDetail({ turnQuery }) {
           <Button
             variant="secondary"
             icon="chatbubble-outline"
-            label={t('note.add')}
+            label={t('turn.addNote')}
             onPress={() => openSheet('note')}
           />
           <Button icon="camera" label={t('turn.walkUnit')} onPress={startWalk} />

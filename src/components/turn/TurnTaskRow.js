@@ -22,16 +22,16 @@ export default function TurnTaskRow({ task, today, onPress }) {
     <ListRow
       title={[t(`trades.${task.trade}`), task.scope].filter(Boolean).join(' · ')}
       titleColor={task.status === 'withdrawn' ? 'secondaryText' : 'text'}
-      subtitle={
-        <>
-          {`${describeAssignee(task, t, userId)} · ${formatDate(task.due_date)}`}
-          {isUnfinished(task) && warning && <AppText variant="metadata" color="red">{` · ${warning}`}</AppText>}
-        </>
-      }
+      subtitle={`${describeAssignee(task, t, userId)} · ${formatDate(task.due_date)}`}
       leading={<TradeTile trade={task.trade} status={task.status} />}
       trailing={
         <View style={styles.status}>
           <TaskStatusBadge task={task} />
+          {isUnfinished(task) && warning && (
+            <AppText variant="badge" color="red">
+              {warning}
+            </AppText>
+          )}
           {task.isPending && <PendingMarker />}
         </View>
       }
@@ -41,5 +41,5 @@ export default function TurnTaskRow({ task, today, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'flex-end', gap: 4 },
+  status: { alignItems: 'flex-end', gap: 2 },
 });
