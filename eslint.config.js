@@ -18,7 +18,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }] },
   },
   {
-    files: ['**/*.config.js', 'dev/scripts/**', 'dev/demo/**', 'dev/bench/**', 'e2e/**'],
+    files: ['**/*.config.js', 'dev/scripts/**', 'dev/demo/**', 'dev/bench/**', 'dev/failures/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['**/*.test.js', 'src/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },

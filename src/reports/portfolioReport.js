@@ -10,12 +10,12 @@ const STYLES = `
   table { table-layout: fixed; }
   th:first-child { width: 32%; }
   td { padding-top: 6px; padding-bottom: 6px; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-  .chart { position: relative; display: flex; align-items: flex-end; gap: 8px; height: 80px; margin-top: 24px; }
-  .bar { position: relative; flex: 1; border-radius: 4px 4px 0 0; background: ${lightTheme.colors.primary}; }
-  .bar span { position: absolute; bottom: 100%; width: 100%; font-size: 10px; font-weight: 700; text-align: center; }
+  .chart { position: relative; display: flex; align-items: flex-end; gap: 8px; height: 90px; }
+  .bar { flex: 1; border-radius: 4px 4px 0 0; background: ${lightTheme.colors.primary}; }
   .target { position: absolute; width: 100%; border-top: 1px dashed ${lightTheme.colors.text}; }
   .axis { display: flex; gap: 8px; font-size: 9px; text-align: center; }
   .axis span { flex: 1; }
+  .axis strong { display: block; font-size: 11px; }
 `;
 
 /** Returns the one-page owner report of a portfolio that has at least one property. */
@@ -73,12 +73,14 @@ export function renderPortfolioReport({ portfolio: { items, totals, trend }, tit
 function renderTrend(weeks, targetDays, { t, formatDate }) {
   const maxDays = Math.max(targetDays, ...weeks.map((week) => week.average_days_to_ready ?? 0));
   const renderBar = ({ average_days_to_ready: days }) =>
-    html`<div class="bar" style="height: ${(100 * (days ?? 0)) / maxDays}%"><span>${formatDecimal(days)}</span></div>`;
+    html`<div class="bar" style="height: ${(100 * (days ?? 0)) / maxDays}%"></div>`;
 
   return html`<h2>${t('portfolio.report.trend', { target: Number(formatDecimal(targetDays)) })}</h2>
     <div class="chart">
       ${weeks.map(renderBar)}
       <div class="target" style="bottom: ${(100 * targetDays) / maxDays}%"></div>
     </div>
-    <div class="axis secondary">${weeks.map((week) => html`<span>${formatDate(week.end_date, 'short')}</span>`)}</div>`;
+    <div class="axis">
+      ${weeks.map((week) => html`<span><strong>${formatDecimal(week.average_days_to_ready)}</strong>${formatDate(week.end_date, 'short')}</span>`)}
+    </div>`;
 }

@@ -70,8 +70,8 @@ func Write[T any](ctx context.Context, pool *Pool, permission Permission, comman
 	var result T
 	err := pool.runAsMember(ctx, permission, func(tx *Tx) error {
 		return tx.runIdempotently(ctx, &result, func() (err error) {
-			if tx.Actor.PlanStatus == domain.PlanLapsed && !permission.allowsLapsedPlan {
-				return errPlanLapsed
+			if err := tx.RequireWritablePlan(); err != nil && !permission.allowsLapsedPlan {
+				return err
 			}
 			result, err = command(tx)
 			return err

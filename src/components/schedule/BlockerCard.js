@@ -17,8 +17,8 @@ export default function BlockerCard({ blocker, onOpenSheet }) {
   const { formatDate, formatDollars } = useFormatter();
   const navigation = useNavigation();
   const describeCause = useCauseDescription();
-  // Later tasks wait for the first one that has not started, so only that one has a fix.
-  const laterCauses = blocker.causes.filter(({ kind }) => kind === 'task_not_started').slice(1);
+  // A task that has not started usually waits for the cause before it, so it is only counted.
+  const laterCauses = blocker.causes.slice(1).filter(({ kind }) => kind === 'task_not_started');
   const causes = blocker.causes.filter((cause) => !laterCauses.includes(cause));
 
   return (
