@@ -6,7 +6,10 @@ const mockSendEnvelope = jest.fn();
 
 // The real SDK builds the event. Only its transport is replaced.
 jest.mock('@sentry/react-native', () => {
+  // Importing the SDK starts an interval that would keep Jest from exiting.
+  jest.useFakeTimers();
   const sentry = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
   return { ...sentry, init: jest.fn((options) => sentry.init({ ...options, enableNative: false, transport })) };
 });
