@@ -6,10 +6,9 @@ const mockSendEnvelope = jest.fn();
 
 // The real SDK builds the event. Only its transport is replaced.
 jest.mock('@sentry/react-native', () => {
-  // Importing the SDK starts an interval that would keep Jest from exiting.
-  jest.useFakeTimers();
+  // From its import on, the SDK starts intervals that would keep Jest from exiting.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout', 'clearTimeout'] });
   const sentry = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
   return { ...sentry, init: jest.fn((options) => sentry.init({ ...options, enableNative: false, transport })) };
 });
