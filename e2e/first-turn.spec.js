@@ -12,6 +12,7 @@ async function createOrganizationWithUnit(page, email) {
   await getButton(page, 'Start free trial').click();
 
   await getButton(page, /^Add a property/).click();
+  await getButton(page, 'Enter by hand').click();
   await page.getByLabel('Name', { exact: true }).fill('Maple Court');
   await getButton(page, 'Save property').click();
   await getButton(page, 'Add units').click();
@@ -58,7 +59,7 @@ test('a new team takes its first turn from move-out to leased', async ({ openApp
   await smPage.getByRole('checkbox', { name: 'Unit 204' }).click();
   await getButton(smPage, 'Done').click();
   for (const trade of ['Paint', 'Cleaning']) {
-    await getButton(smPage, new RegExp(`^${trade}.*Unassigned`)).click();
+    await getButton(smPage, `Edit ${trade}`).click();
     await getButton(smPage, 'Remove task').click();
   }
   await getButton(smPage, 'Schedule turn').click();
