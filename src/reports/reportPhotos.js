@@ -1,3 +1,4 @@
+import { lightTheme } from '../theme/colors';
 import { html } from '../utils/html';
 import { groupPhotosByPhase } from '../utils/photos';
 
@@ -8,9 +9,11 @@ export const PHOTO_STYLES = `
   .photos { margin-right: -6px; font-size: 0; }
   figure { display: inline-block; width: 25%; margin: 6px 0 0; padding-right: 6px; vertical-align: top;
     font-size: 9px; break-inside: avoid; }
-  figure img { display: block; max-width: 100%; max-height: 1.7in; margin-bottom: 2px; border-radius: 6px; }
+  figure img { display: block; width: 100%; height: 1.55in; margin-bottom: 2px; border-radius: 6px;
+    object-fit: contain; background: ${lightTheme.colors.input}; }
   .phases { display: flex; gap: 12px; margin-top: 8px; }
   .phase { flex: 1; }
+  .phase + .phase { padding-left: 12px; border-left: 1px solid ${lightTheme.colors.border}; }
   .phase figure { width: 50%; }
 `;
 
