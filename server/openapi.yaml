@@ -7,7 +7,8 @@ info:
     A row outside the caller's access reads as 404. A member's write may carry an Idempotency-Key
     header of up to 100 characters: repeating the request returns the first response, and reusing
     the key for a different request is a 409. A JSON body is limited to 1 MiB unless the operation
-    states x-max-body-bytes.
+    states x-max-body-bytes. Text is UTF-8 without NUL characters. A date in a JSON body is at most
+    10 years from today. A request that PostgreSQL or the SMTP server cannot serve is a 503.
 security:
   - accessToken: []
 paths:

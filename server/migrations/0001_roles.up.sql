@@ -19,10 +19,13 @@ BEGIN
             EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
             END;
         END IF;
-        BEGIN
-            EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
-        EXCEPTION WHEN unique_violation THEN NULL;
-        END;
+        -- A login without CREATEROLE works once an administrator has granted it the roles.
+        IF NOT pg_has_role(role_name, 'USAGE') THEN
+            BEGIN
+                EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
+            EXCEPTION WHEN unique_violation THEN NULL;
+            END;
+        END IF;
     END LOOP;
 END
 $$;

@@ -4,7 +4,9 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"io"
 	"log/slog"
+	"net"
 	"net/http"
 	"strings"
 
@@ -66,10 +68,7 @@ func classifyError(err error) *apperror.Error {
 	if db.IsNotFound(err) {
 		return apperror.ErrNotFound
 	}
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return errBodyTooLarge
-	}
-	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+	if isConnectionFailure(err) {
 		return errUnavailable
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
@@ -78,14 +77,26 @@ func classifyError(err error) *apperror.Error {
 	return errInternal
 }
 
+// isConnectionFailure reports whether a connection could not be made, broke or timed out.
+func isConnectionFailure(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError ||
+		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, context.DeadlineExceeded)
+}
+
 func classifyPostgresError(pgError *pgconn.PgError) *apperror.Error {
-	switch pgError.Code {
-	// PostgreSQL cannot store a NUL byte in text or jsonb.
-	case pgerrcode.CharacterNotInRepertoire, pgerrcode.UntranslatableCharacter:
+	switch code := pgError.Code; {
+	// PostgreSQL refuses some time zone names that Go accepts, such as "America//Denver".
+	case code == pgerrcode.InvalidParameterValue:
 		return apperror.ErrInvalidRequest
-	case pgerrcode.UniqueViolation:
+	// The guard does not inspect the text of a multipart body.
+	case code == pgerrcode.CharacterNotInRepertoire, code == pgerrcode.UntranslatableCharacter:
+		return errUnstorableText
+	case code == pgerrcode.UniqueViolation:
 		return errDuplicateRow
-	case pgerrcode.DeadlockDetected, pgerrcode.AdminShutdown:
+	case pgerrcode.IsConnectionException(code), pgerrcode.IsTransactionRollback(code),
+		pgerrcode.IsInsufficientResources(code), pgerrcode.IsOperatorIntervention(code):
 		return errUnavailable
 	default:
 		return errInternal

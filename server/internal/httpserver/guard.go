@@ -4,13 +4,14 @@ import (
 	"bytes"
 	"context"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-chi/chi/v5"
 
@@ -18,15 +19,19 @@ import (
 	"turnstead/internal/apperror"
 	"turnstead/internal/auth"
 	"turnstead/internal/db"
+	"turnstead/internal/storable"
 )
 
 const (
 	defaultMaxBodyBytes     = 1 << 20
 	maxIdempotencyKeyLength = 100
+	// The timeouts end a handler's wait for a service that does not answer.
+	requestTimeout  = 30 * time.Second
+	transferTimeout = 10 * time.Minute
 )
 
 // requestGuard applies an operation's rules from openapi.yaml before its handler runs:
-// authentication, then the body limit, then the schema.
+// authentication, then the body limit, then the schema. It gives the handler a deadline.
 type requestGuard struct {
 	document    *openapi3.T
 	tokenIssuer auth.TokenIssuer
@@ -56,15 +61,30 @@ func (g requestGuard) wrapHandler(next http.Handler) http.Handler {
 			writeError(w, r, err)
 			return
 		}
-		if err := validateRequest(r.Context(), r, route); err != nil {
+		if !hasStorableText(r, body) {
+			writeError(w, r, errUnstorableText)
+			return
+		}
+		if err := validateRequest(r, route, g.tokenIssuer.Now()); err != nil {
 			writeInvalidRequest(w, r, err)
 			return
 		}
 		if caller.IdempotencyKey != "" {
 			caller.RequestHash = hashRequest(r, body)
 		}
-		next.ServeHTTP(w, r.WithContext(db.WithCaller(r.Context(), caller)))
+		ctx, cancel := context.WithTimeout(db.WithCaller(r.Context(), caller), getTimeout(route.Operation))
+		defer cancel()
+		next.ServeHTTP(w, r.WithContext(ctx))
 	})
+}
+
+// getTimeout allows longer for an upload or a CSV export, which advance at the speed of the client's connection.
+func getTimeout(operation *openapi3.Operation) time.Duration {
+	response := operation.Responses.Status(http.StatusOK)
+	if isMultipart(operation) || (response != nil && response.Value.Content["text/csv"] != nil) {
+		return transferTimeout
+	}
+	return requestTimeout
 }
 
 func (g requestGuard) findRoute(r *http.Request) *routers.Route {
@@ -88,7 +108,7 @@ func (g requestGuard) authenticateRequest(r *http.Request, operation *openapi3.O
 		return db.Caller{}, err
 	}
 	caller.IdempotencyKey = r.Header.Get("Idempotency-Key")
-	if len(caller.IdempotencyKey) > maxIdempotencyKeyLength {
+	if len(caller.IdempotencyKey) > maxIdempotencyKeyLength || !storable.IsText(caller.IdempotencyKey) {
 		return db.Caller{}, apperror.ErrInvalidRequest.WithField("Idempotency-Key")
 	}
 	return caller, nil
@@ -109,32 +129,25 @@ func limitBody(w http.ResponseWriter, r *http.Request, operation *openapi3.Opera
 	}
 	body, err := io.ReadAll(r.Body)
 	if err != nil {
-		return nil, fmt.Errorf("read request body: %w", err)
+		return nil, classifyReadError(err)
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	return body, nil
 }
 
-func isMultipart(operation *openapi3.Operation) bool {
-	return operation.RequestBody != nil && operation.RequestBody.Value.Content["multipart/form-data"] != nil
+// classifyReadError reports a body that was cut off as a 5xx, after which the app retries.
+func classifyReadError(err error) error {
+	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return errBodyTooLarge
+	}
+	if isConnectionFailure(err) {
+		return fmt.Errorf("read request body: %w", err)
+	}
+	return apperror.ErrInvalidRequest
 }
 
-func validateRequest(ctx context.Context, r *http.Request, route *routers.Route) error {
-	urlParams := chi.RouteContext(ctx).URLParams
-	pathParams := make(map[string]string, len(urlParams.Keys))
-	for index, key := range urlParams.Keys {
-		pathParams[key] = urlParams.Values[index]
-	}
-	return openapi3filter.ValidateRequest(ctx, &openapi3filter.RequestValidationInput{
-		Request:    r,
-		PathParams: pathParams,
-		Route:      route,
-		Options: &openapi3filter.Options{
-			ExcludeRequestBody: isMultipart(route.Operation),
-			// The handler then decodes the validated value, not raw JSON whose keys may differ in case.
-			KeepValidatedValue: true,
-		},
-	})
+func isMultipart(operation *openapi3.Operation) bool {
+	return operation.RequestBody != nil && operation.RequestBody.Value.Content["multipart/form-data"] != nil
 }
 
 func hashRequest(r *http.Request, body []byte) []byte {
