@@ -18,7 +18,7 @@ func TestImportUsesExistingPropertyAndCreatesMissingOne(t *testing.T) {
 	result := client.importFile(readSample(t, "rent-roll-grouped.csv"))
 
 	assert.Equal(t, api.ImportResult{CreatedPropertyCount: 1, CreatedUnitCount: 3, CreatedTurnCount: 1}, result)
-	assert.Equal(t, []string{"Cedar Ridge 101 115000", "Maple Court 101 1/1.00 146000", "Maple Court 102 2/2.00 182500"}, client.listUnits())
+	assert.Equal(t, []string{"Cedar Ridge 101 115000", "Maple Court 101 1 bd / 1 ba 146000", "Maple Court 102 2 bd / 2 ba 182500"}, client.listUnits())
 }
 
 func TestConcurrentImportsCreateOneProperty(t *testing.T) {

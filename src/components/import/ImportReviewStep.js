@@ -107,5 +107,5 @@ function describeSubmission(t, unitCount, turnCount) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.cardGap },
+  header: { gap: spacing.cardPadding },
 });

@@ -15,7 +15,7 @@ export default function PropertyChoiceSheet({ group, onChoose, onClose }) {
   const { t } = useTranslation();
   const propertiesQuery = useListPropertiesQuery();
   const [propertyId, setPropertyId] = useState(group.property_id);
-  const form = useForm({ defaultValues: { property_name: group.property_id ? group.name : group.property_name } });
+  const form = useForm({ defaultValues: { property_name: group.property_id ? '' : group.property_name } });
   const submission = useFormSubmission(form, async (values) => {
     await onChoose({ name: group.name, ...(propertyId ? { property_id: propertyId } : values) });
     onClose();

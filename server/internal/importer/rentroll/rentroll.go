@@ -18,6 +18,8 @@ const (
 	MaxPropertyCount = 500
 	// maxUnitRowCount bounds the rows that name a unit, including those that repeat one.
 	maxUnitRowCount = 4 * maxUnitCount
+	// maxRowCount bounds the rows that are not blank.
+	maxRowCount = 10 * maxUnitCount
 )
 
 var (

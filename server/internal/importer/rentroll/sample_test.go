@@ -81,12 +81,12 @@ var expectedSampleUnits = map[string][]string{
 		"Maple Court #0101 A1 $1460.00", "Maple Court #0102 A1 $1495.50", "Maple Court #2-204 B2 $1825.00", "Maple Court #12B Jardín $2100.00",
 	},
 	"rent-roll-grouped.csv": {
-		"MAPLE COURT #101 1/1.00 $1460.00", "MAPLE COURT #102 2/2.00 $1825.00 out 2027-01-31", "CEDAR RIDGE #101 $1150.00",
+		"MAPLE COURT #101 1 bd / 1 ba $1460.00", "MAPLE COURT #102 2 bd / 2 ba $1825.00 out 2027-01-31", "CEDAR RIDGE #101 $1150.00",
 	},
 	"vacancy-detail.csv": {
-		"MAPLE COURT #204 2/2.00 $1460.00 out 2027-01-02",
-		"MAPLE COURT #207 1/1.00 $1310.00 out 2027-01-29 lease 2027-02-08",
-		"MAPLE COURT #310 1/1.00 $1310.00 out 2026-11-30",
+		"MAPLE COURT #204 2 bd / 2 ba $1460.00 out 2027-01-02",
+		"MAPLE COURT #207 1 bd / 1 ba $1310.00 out 2027-01-29 lease 2027-02-08",
+		"MAPLE COURT #310 1 bd / 1 ba $1310.00 out 2026-11-30",
 	},
 	"rent-roll-titled.csv": {
 		"Harbor View Apartments #3-12-0010 A1 $1400.00",

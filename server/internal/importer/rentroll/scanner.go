@@ -5,6 +5,8 @@ import (
 	"maps"
 	"slices"
 	"strings"
+
+	"turnstead/internal/optional"
 )
 
 // unitRow is the text of one row that names a unit, with the values of the sections above it.
@@ -23,12 +25,15 @@ type scanner struct {
 	mainColumns Columns
 	dateParser  dateParser
 
+	rowCount         int
 	unitRows         []unitRow
 	problems         []Problem
 	printedUnitCount printedTotal
 	printedRentCents printedTotal
 	// totaledRowCount is the number of unit rows above the last total row.
 	totaledRowCount int
+	// untotaledRentCents is the rent of the unit rows below the last total row.
+	untotaledRentCents int
 
 	tableState
 }
@@ -85,6 +90,9 @@ func (s *scanner) scanTable(source table, isNamedBySheet bool) error {
 		if current.number > source.header.position.RowNumber {
 			s.scanRow(current)
 		}
+		if s.rowCount++; s.rowCount > maxRowCount {
+			return errContentTooLarge
+		}
 		if len(s.unitRows)+len(s.problems) > maxUnitRowCount {
 			return errTooManyUnits
 		}
@@ -138,10 +146,15 @@ func (s *scanner) scanUnitRow(current row) {
 		previous := s.unitRows[len(s.unitRows)-1]
 		scanned.building, scanned.number, scanned.formattedNumber = previous.building, previous.number, previous.formattedNumber
 	}
-	if scanned.number != "" {
+	rentCents, _ := parseAmount(scanned.rent)
+	switch {
+	case scanned.number != "":
 		s.dateParser.observeCells(current.cells, s.columns[FieldUnit])
 		s.unitRows = append(s.unitRows, scanned)
-	} else if strings.ContainsAny(scanned.rent+scanned.moveOutDate, "123456789") {
+		s.untotaledRentCents += optional.Get(rentCents)
+	case s.isUnlabeledTotal(optional.Get(rentCents)):
+		s.scanTotalRow(current)
+	case strings.ContainsAny(scanned.rent+scanned.moveOutDate, "123456789"):
 		s.addProblem(scanned.position, "missing_unit", "")
 	}
 }

@@ -147,6 +147,10 @@ func (s *scanner) scanUnlabeledHeading(current row, text string) bool {
 		return false
 	case canBeProperty && !floorPlanPattern.MatchString(text):
 		s.startProperty(parseProperty(text))
+		// A heading may name both: "Elm Flats - Vacant".
+		if _, suffix, _ := strings.Cut(text, " - "); statusPhrasePattern.MatchString(suffix) {
+			s.status = parseStatus(suffix)
+		}
 	}
 	return true
 }

@@ -28,7 +28,7 @@ const (
 // statusPhrasePattern matches a text that consists of occupancy words only, such as "Future Residents/Applicants".
 var statusPhrasePattern = regexp.MustCompile(`(?i)^(?:(?:current|notices?|ntvl?|vacant|occupied|future|former|past|pending|` +
 	`residents?|tenants?|applicants?|evictions?|renewals?|(?:un)?rented|(?:un|pre)?leased|leases|(?:un)?ready|` +
-	`(?:un)?available|model|down|admin|units?|move|ins?|outs?|on|to|vacate|not?|and|pre|made|rent)\b[\s/&,:()-]*)+(?:\d+\))?$`)
+	`(?:un)?available|model|down|admin|units?|move|ins?|outs?|on|to|vacate|not?|and|pre|made|rent|details?|list(?:ing)?)\b[\s/&,:()-]*)+(?:\d+\))?$`)
 
 func parseStatus(text string) Status {
 	name := NormalizeName(text)

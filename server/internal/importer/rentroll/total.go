@@ -68,6 +68,11 @@ func (s *scanner) isTotalRow(current row) bool {
 	return hasNoUnit && slices.ContainsFunc(current.filledCells, isTotalLabel)
 }
 
+// isUnlabeledTotal reports whether rentCents is the sum of two or more unit rows directly above it.
+func (s *scanner) isUnlabeledTotal(rentCents int) bool {
+	return rentCents > 0 && rentCents == s.untotaledRentCents && len(s.unitRows)-s.totaledRowCount > 1
+}
+
 func (s *scanner) scanTotalRow(current row) {
 	if count, isFound := findUnitCount(append(current.filledCells, getLeadingText(current))...); isFound {
 		s.printedUnitCount.addValue(count, len(s.unitRows))
@@ -76,7 +81,7 @@ func (s *scanner) scanTotalRow(current row) {
 		s.printedRentCents.addValue(*rentCents, len(s.unitRows))
 		s.applyTrailingProperty(current)
 	}
-	s.totaledRowCount = len(s.unitRows)
+	s.totaledRowCount, s.untotaledRentCents = len(s.unitRows), 0
 }
 
 // applyTrailingProperty serves reports that name each property only in its total row: "Total | Elm Flats (elm01)".

@@ -1,7 +1,7 @@
 package rentroll
 
 import (
-	"cmp"
+	"regexp"
 	"strings"
 	"unicode/utf8"
 
@@ -19,6 +19,9 @@ const (
 	maxFloorPlanLength    = 60
 	maxRentCents          = 100_000_000
 )
+
+// bedBathPattern matches the floor plans "2/2.00" and "2/1.50", which become "2 bd / 2 ba" and "2 bd / 1.5 ba".
+var bedBathPattern = regexp.MustCompile(`^(\d)/(\d)(?:\.0|(\.5))0$`)
 
 type unitKey struct {
 	propertyName string
@@ -86,7 +89,7 @@ func (b *unitBuilder) parseRow(current unitRow) (Unit, bool) {
 		Property:    current.property,
 		Building:    current.building,
 		Number:      number,
-		FloorPlan:   current.floorPlan,
+		FloorPlan:   bedBathPattern.ReplaceAllString(current.floorPlan, "$1 bd / $2$3 ba"),
 		RentCents:   rentCents,
 		Status:      current.status,
 		MoveOutDate: moveOutDate,
@@ -115,61 +118,6 @@ func (b *unitBuilder) parseDate(position Position, text string) *civil.Date {
 		b.problems = append(b.problems, Problem{Position: position, Code: problemCode, Value: text})
 	}
 	return date
-}
-
-// mergeRows returns false when the rows state different rents. The rows of future and former residents
-// only fill in what the unit's own rows leave out.
-func (b *unitBuilder) mergeRows(rows []*Unit) (Unit, bool) {
-	var ownRows, residentRows []*Unit
-	for _, current := range rows {
-		if current.Status.describesResident() {
-			residentRows = append(residentRows, current)
-		} else {
-			ownRows = append(ownRows, current)
-		}
-	}
-
-	unit := Unit{Position: rows[0].Position, Property: rows[0].Property, Building: rows[0].Building, Number: rows[0].Number}
-	hasRentConflict, hasDateConflict := false, false
-	for _, current := range ownRows {
-		if optional.Get(unit.RentCents) == 0 {
-			unit.RentCents = cmp.Or(current.RentCents, unit.RentCents)
-		}
-		unit.FloorPlan, unit.Status = cmp.Or(unit.FloorPlan, current.FloorPlan), max(unit.Status, current.Status)
-		unit.MoveOutDate, unit.LeaseDate = cmp.Or(unit.MoveOutDate, current.MoveOutDate), getEarlierDate(unit.LeaseDate, current.LeaseDate)
-		hasRentConflict = hasRentConflict || (optional.Get(current.RentCents) != 0 && *current.RentCents != *unit.RentCents)
-		hasDateConflict = hasDateConflict || (current.MoveOutDate != nil && *current.MoveOutDate != *unit.MoveOutDate)
-	}
-	for _, current := range residentRows {
-		applyResidentRow(&unit, current)
-	}
-
-	switch {
-	case hasRentConflict:
-		b.addConflict(ownRows, "conflicting_rent")
-	case hasDateConflict:
-		b.addConflict(ownRows, "conflicting_move_out")
-		unit.MoveOutDate = nil
-	}
-	return unit, !hasRentConflict
-}
-
-func applyResidentRow(unit, residentRow *Unit) {
-	unit.FloorPlan, unit.RentCents = cmp.Or(unit.FloorPlan, residentRow.FloorPlan), cmp.Or(unit.RentCents, residentRow.RentCents)
-	if residentRow.Status == statusFutureResident {
-		unit.LeaseDate = getEarlierDate(unit.LeaseDate, residentRow.LeaseDate)
-	}
-	isUnoccupied := unit.Status == StatusVacant || unit.Status == StatusUnknown
-	if residentRow.Status == statusFormerResident && isUnoccupied && optional.Get(residentRow.MoveOutDate).After(optional.Get(unit.MoveOutDate)) {
-		unit.MoveOutDate = residentRow.MoveOutDate
-	}
-}
-
-func getEarlierDate(a, b *civil.Date) *civil.Date {
-	if a == nil || (b != nil && b.Before(*a)) {
-		return b
-	}
-	return a
 }
 
 // checkTexts reports whether every text of unit can be saved.
