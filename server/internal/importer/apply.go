@@ -36,6 +36,9 @@ func applyImport(ctx context.Context, tx *db.Tx, input importInput) (api.ImportR
 	if err := tx.LockImports(ctx); err != nil {
 		return api.ImportResult{}, fmt.Errorf("lock imports: %w", err)
 	}
+	if err := tx.ReloadActorProperties(ctx); err != nil {
+		return api.ImportResult{}, fmt.Errorf("reload properties of user %s: %w", tx.Actor.UserID, err)
+	}
 	planned, err := buildPlan(ctx, tx, input)
 	if err != nil {
 		return api.ImportResult{}, err

@@ -2,6 +2,12 @@
 -- One import runs at a time in an organization, so two cannot both create the same property.
 SELECT pg_advisory_xact_lock(hashtextextended('import ' || get_org_id(), 0));
 
+-- name: ReloadActorProperties :exec
+-- The import that held the lock may have given the actor a property after this transaction began.
+SELECT set_config('turnstead.property_ids', property_ids::text, true)
+FROM memberships
+WHERE org_id = get_org_id() AND user_id = get_user_id() AND active AND role IN ('pm', 'sm');
+
 -- name: ListPropertyAliases :many
 SELECT property_id, normalized_name FROM property_aliases ORDER BY used_at;
 

@@ -29,7 +29,7 @@ var Fields = []Field{
 	FieldNextMoveIn, FieldMoveIn, FieldRentReady, FieldProperty, FieldBuilding,
 }
 
-// NoColumn, as a chosen column, leaves its field unused.
+// NoColumn is the chosen column of a field that stays unused.
 const NoColumn = -1
 
 // Columns holds the zero-based column index of each field that is in use.

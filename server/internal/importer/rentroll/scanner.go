@@ -32,7 +32,7 @@ type scanner struct {
 	printedRentCents printedTotal
 	// totaledRowCount is the number of unit rows above the last total row.
 	totaledRowCount int
-	// untotaledRentCents is the rent of the unit rows below the last total row.
+	// untotaledRentCents is the rent of the unit rows below the last printed rent total.
 	untotaledRentCents int
 
 	tableState

@@ -70,7 +70,7 @@ func (s *scanner) isTotalRow(current row) bool {
 
 // isUnlabeledTotal reports whether rentCents is the sum of two or more unit rows directly above it.
 func (s *scanner) isUnlabeledTotal(rentCents int) bool {
-	return rentCents > 0 && rentCents == s.untotaledRentCents && len(s.unitRows)-s.totaledRowCount > 1
+	return rentCents > 0 && rentCents == s.untotaledRentCents && len(s.unitRows)-s.printedRentCents.unitRowCount > 1
 }
 
 func (s *scanner) scanTotalRow(current row) {
@@ -79,9 +79,10 @@ func (s *scanner) scanTotalRow(current row) {
 	}
 	if rentCents, problemCode := parseAmount(s.getCell(current, FieldMarketRent)); rentCents != nil && problemCode == "" {
 		s.printedRentCents.addValue(*rentCents, len(s.unitRows))
+		s.untotaledRentCents = 0
 		s.applyTrailingProperty(current)
 	}
-	s.totaledRowCount, s.untotaledRentCents = len(s.unitRows), 0
+	s.totaledRowCount = len(s.unitRows)
 }
 
 // applyTrailingProperty serves reports that name each property only in its total row: "Total | Elm Flats (elm01)".
