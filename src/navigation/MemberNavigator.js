@@ -7,9 +7,9 @@ import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useSession } from '../hooks/useSession';
 import { startLiveUpdates } from '../store/liveUpdates';
 import { useTheme } from '../theme/ThemeContext';
-import { createLinking } from './linking';
 import { listRoutes } from './routes';
 import TabNavigator from './TabNavigator';
+import { useLinkingOptions } from './useLinkingOptions';
 import { usePushNavigation } from './usePushNavigation';
 
 const Stack = createNativeStackNavigator();
@@ -18,25 +18,25 @@ export default function MemberNavigator({ incomingLinks }) {
   const { colors, isDark } = useTheme();
   const { membershipId, role } = useSession();
   const dispatch = useDispatch();
-  const navigationRef = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const linking = useMemo(
-    () => createLinking(role, incomingLinks, navigationRef),
-    [role, incomingLinks, navigationRef],
-  );
+  const linking = useLinkingOptions(role, incomingLinks, navigation);
 
   useEffect(() => dispatch(startLiveUpdates(membershipId)), [dispatch, membershipId]);
-  usePushNavigation(navigationRef, isReady);
+  usePushNavigation(navigation, isReady);
   useOfflinePrefetch();
 
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: isDark,
-    colors: { ...colors, background: colors.page, notification: colors.danger },
-  };
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...colors, background: colors.page, notification: colors.danger },
+    }),
+    [colors, isDark],
+  );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking} onReady={() => setIsReady(true)}>
+    <NavigationContainer ref={navigation} theme={navigationTheme} linking={linking} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {listRoutes(role).stackRoutes.map(({ name, component, isModal }) => (

@@ -5,7 +5,7 @@ import { useSession } from '../hooks/useSession';
 import { createOpenAction, getNotificationDestination } from './destination';
 
 /** Registers for push once the navigator `isReady`, and opens the screen of each push. */
-export function usePushNavigation(navigationRef, isReady) {
+export function usePushNavigation(navigation, isReady) {
   const { push } = useServices();
   const { isManager } = useSession();
 
@@ -16,7 +16,7 @@ export function usePushNavigation(navigationRef, isReady) {
     push.register();
     return push.onReceive((event) => {
       const destination = getNotificationDestination(event, isManager);
-      navigationRef.dispatch(createOpenAction(destination, navigationRef.getCurrentRoute()));
+      navigation.dispatch(createOpenAction(destination, navigation.getCurrentRoute()));
     });
-  }, [push, navigationRef, isReady, isManager]);
+  }, [push, navigation, isReady, isManager]);
 }

@@ -4,10 +4,8 @@ import { createFormatter } from '../../utils/formatter';
 import { describeNotification } from './describeNotification';
 
 function getDescription(overrides, language = 'en') {
-  return describeNotification(createNotification(overrides), {
-    t: createI18n(language).t,
-    ...createFormatter(language),
-  });
+  const textFunctions = { t: createI18n(language).t, ...createFormatter(language) };
+  return describeNotification(createNotification(overrides), textFunctions);
 }
 
 it.each([
@@ -55,6 +53,10 @@ it('gives the category and reason of a blocker', () => {
   const { detail } = getDescription({ event: 'blocker_set', params: { category: 'no_access', body: 'Key missing' } });
 
   expect(detail).toBe('No access · “Key missing”');
+});
+
+it('counts the punch items of a failed inspection', () => {
+  expect(getDescription({ event: 'inspection_failed', params: { count: 2 } }).detail).toBe('2 punch items');
 });
 
 it('writes in Spanish', () => {

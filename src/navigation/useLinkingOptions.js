@@ -1,11 +1,16 @@
 import { getActionFromState, getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { useMemo } from 'react';
 
 import { createOpenAction } from './destination';
 import { listRoutes } from './routes';
 
 /** Returns React Navigation's linking options for the screens of `role`. `incomingLinks` is from useIncomingLinks. */
-export function createLinking(role, incomingLinks, navigationRef) {
+export function useLinkingOptions(role, incomingLinks, navigation) {
+  return useMemo(() => createLinkingOptions(role, incomingLinks, navigation), [role, incomingLinks, navigation]);
+}
+
+function createLinkingOptions(role, incomingLinks, navigation) {
   const { tabRoutes, stackRoutes } = listRoutes(role);
   const mapPaths = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
@@ -25,7 +30,7 @@ export function createLinking(role, incomingLinks, navigationRef) {
       const route = state.routes.at(-1);
       return route.name === 'Tabs'
         ? getActionFromState(state, config)
-        : createOpenAction(route, navigationRef.getCurrentRoute());
+        : createOpenAction(route, navigation.getCurrentRoute());
     },
   };
 }
