@@ -25,8 +25,12 @@ async function openViewer(phaseLabel) {
   return user;
 }
 
-function fireGesture(testId, event) {
-  const events = [{ state: State.ACTIVE }, { ...event, state: State.ACTIVE }, { ...event, state: State.END }];
+function fireGesture(testId, start, end) {
+  const events = [
+    { ...start, state: State.ACTIVE },
+    { ...end, state: State.ACTIVE },
+    { ...end, state: State.END },
+  ];
   return act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
@@ -48,16 +52,16 @@ it('moves to the next photo with its button', async () => {
 it('moves to the next photo on a swipe', async () => {
   await openViewer('Before');
 
-  await fireGesture('drag', { translationX: -400 });
+  await fireGesture('drag', { translationX: 0 }, { translationX: -400 });
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 });
 
 it('stays on a zoomed photo when it is dragged', async () => {
   await openViewer('Before');
-  await fireGesture('pinch', { scale: 2 });
+  await fireGesture('pinch', { scale: 1 }, { scale: 2 });
 
-  await fireGesture('drag', { translationX: -400 });
+  await fireGesture('drag', { translationX: 0 }, { translationX: -400 });
 
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
