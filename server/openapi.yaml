@@ -2331,7 +2331,7 @@ components:
         row_number: { type: integer }
         code:
           type: string
-          enum: [invalid_rent, negative_rent, ambiguous_rent, conflicting_rent, invalid_date, ambiguous_date, conflicting_move_out, lease_before_move_out, missing_unit, converted_unit, duplicate_unit, archived_unit, text_too_long, undecodable_text, duplicate_column, summary_row, sheet_skipped]
+          enum: [invalid_rent, negative_rent, ambiguous_rent, conflicting_rent, invalid_date, ambiguous_date, distant_date, conflicting_move_out, lease_before_move_out, missing_unit, converted_unit, duplicate_unit, archived_unit, text_too_long, undecodable_text, duplicate_column, summary_row, sheet_skipped]
           x-go-type: string
         value: { type: string, description: Up to 60 characters of the cell or the unit number. }
     ImportResult:

@@ -184,6 +184,8 @@ func TestInvalidOptionsAreRefused(t *testing.T) {
 		{"columns": []apitest.Body{{"field": "resident", "index": 0}}},
 		{"groups": []apitest.Body{{"name": "", "property_name": strings.Repeat("a", 101)}}},
 		{"property_id": "Maple Court"},
+		{"reason": "a\x00b"},
+		{"time_zone": strings.Repeat("a", 65)},
 	} {
 		client.sendFile("/imports/preview", "Unit\n7", options).RequireError(http.StatusBadRequest, "invalid_value")
 	}

@@ -16,6 +16,9 @@ import (
 	"turnstead/internal/optional"
 )
 
+// maxDaysFromToday is about 10 years, the limit that the router applies to a date in a JSON request.
+const maxDaysFromToday = 3650
+
 type existingTurn = db.ListTurnDatesOfUnitsRow
 
 // plannedTurn is a turn to create, or new dates for an open turn.
@@ -40,6 +43,8 @@ func (p *plan) planTurns(ctx context.Context, tx *db.Tx) error {
 	for _, unit := range datedUnits {
 		switch turn, isProposed := proposeTurn(unit, turnsByUnitID[unit.id]); {
 		case !isProposed:
+		case turn.hasDistantDate():
+			p.addProblem(unit.source, "distant_date")
 		case domain.ValidateLeaseDate(turn.leaseDate, turn.moveOutDate) != nil:
 			p.addProblem(unit.source, "lease_before_move_out")
 		case unit.target.isArchived || optional.Get(unit.existing).Archived:
@@ -98,6 +103,12 @@ func proposeDates(unit *plannedUnit, existing *existingTurn) (plannedTurn, bool)
 		turn.moveOutDate = *unit.source.MoveOutDate
 	}
 	return turn, turn.changesMoveOut() || turn.changesLeaseDate()
+}
+
+func (t plannedTurn) hasDistantDate() bool {
+	today := t.unit.target.today
+	lastDate := domain.MaxDate(t.moveOutDate, optional.GetOr(t.leaseDate, t.moveOutDate))
+	return today.DaysSince(t.moveOutDate) > maxDaysFromToday || lastDate.DaysSince(today) > maxDaysFromToday
 }
 
 func (t plannedTurn) changesMoveOut() bool {

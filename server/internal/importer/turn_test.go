@@ -126,6 +126,13 @@ func TestLeaseDateBeforeMoveOutIsReported(t *testing.T) {
 	assert.Equal(t, []api.ImportProblem{{RowNumber: 2, Code: "lease_before_move_out", Value: "7"}}, preview.Problems)
 }
 
+func TestDateOverTenYearsAwayIsReported(t *testing.T) {
+	t.Parallel()
+	preview := newImportClient(t).previewFile(moveOutHeader+"7,1/20/2072", nil)
+
+	assert.Equal(t, []api.ImportProblem{{RowNumber: 2, Code: "distant_date", Value: "7"}}, preview.Problems)
+}
+
 func TestArchivedUnitGetsNoTurn(t *testing.T) {
 	t.Parallel()
 	client := newImportClient(t)

@@ -16,16 +16,18 @@ import (
 	"turnstead/internal/db"
 	"turnstead/internal/importer/rentroll"
 	"turnstead/internal/optional"
+	"turnstead/internal/storable"
 )
 
 // The limits of ImportUpload in openapi.yaml. The router does not validate a multipart body.
 const (
-	maxFileBytes     = 10 << 20
-	maxOptionsBytes  = 1 << 20
-	maxColumnIndex   = 16383
-	maxTurnCount     = 2000
-	maxTurnKeyLength = 200
-	maxReasonLength  = 500
+	maxFileBytes      = 10 << 20
+	maxOptionsBytes   = 1 << 20
+	maxColumnIndex    = 16383
+	maxTurnCount      = 2000
+	maxTurnKeyLength  = 200
+	maxReasonLength   = 500
+	maxTimeZoneLength = 64
 )
 
 var (
@@ -56,7 +58,7 @@ func (h Handler) processUpload(ctx context.Context, reader *multipart.Reader, pr
 		return err
 	}
 	var options api.ImportOptions
-	if json.Unmarshal(encodedOptions, &options) != nil || !isValidOptions(options) {
+	if !storable.IsJSON(encodedOptions) || json.Unmarshal(encodedOptions, &options) != nil || !isValidOptions(options) {
 		return errInvalidOptions
 	}
 
@@ -115,7 +117,7 @@ func isValidOptions(options api.ImportOptions) bool {
 	return len(columns) <= len(rentroll.Fields) && !slices.ContainsFunc(columns, isInvalidColumn) &&
 		len(groups) <= rentroll.MaxPropertyCount && !slices.ContainsFunc(groups, isInvalidGroup) &&
 		len(turnKeys) <= maxTurnCount && !slices.ContainsFunc(turnKeys, isInvalidTurnKey) &&
-		utf8.RuneCountInString(optional.Get(options.Reason)) <= maxReasonLength
+		utf8.RuneCountInString(optional.Get(options.Reason)) <= maxReasonLength && len(optional.Get(options.TimeZone)) <= maxTimeZoneLength
 }
 
 func convertChosenColumns(options api.ImportOptions) rentroll.Columns {
