@@ -62,20 +62,27 @@ export function createPagerGesture({ width, height, aspectRatio, index, pageCoun
     }
   }
 
-  const drag = Gesture.Pan().withTestId('drag').runOnJS(true).maxPointers(1).onChange(handleDrag).onEnd(handleDragEnd);
-  const pinch = Gesture.Pinch()
-    .withTestId('pinch')
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => zoomPhoto(scale * scaleChange, focalX, focalY));
-  const doubleTap = Gesture.Tap()
-    .runOnJS(true)
-    .numberOfTaps(2)
-    .maxDistance(TAP_MAX_DISTANCE)
-    .onStart(({ x, y }) => zoomPhoto(scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y));
-
   return {
-    gesture: Gesture.Simultaneous(drag, pinch, doubleTap),
+    gesture: composeGesture({
+      onDrag: handleDrag,
+      onDragEnd: handleDragEnd,
+      onPinch: ({ scaleChange, focalX, focalY }) => zoomPhoto(scale * scaleChange, focalX, focalY),
+      onDoubleTap: ({ x, y }) => zoomPhoto(scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y),
+    }),
     zoomTransform: [...animatedOffset.getTranslateTransform(), { scale: animatedScale }],
     settlePages,
   };
+}
+
+/**
+ * The callbacks arrive in `handlers` because the Worklets Babel plugin rewrites any callback whose definition it
+ * finds, and such a callback keeps the initial values of the variables that it reads.
+ */
+function composeGesture(handlers) {
+  const gestures = [
+    Gesture.Pan().withTestId('drag').maxPointers(1).onChange(handlers.onDrag).onEnd(handlers.onDragEnd),
+    Gesture.Pinch().withTestId('pinch').onChange(handlers.onPinch),
+    Gesture.Tap().numberOfTaps(2).maxDistance(TAP_MAX_DISTANCE).onStart(handlers.onDoubleTap),
+  ];
+  return Gesture.Simultaneous(...gestures.map((gesture) => gesture.runOnJS(true)));
 }
