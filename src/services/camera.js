@@ -5,9 +5,10 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import moment from 'moment';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 0.9, exif: true };
+const IOS_DISMISSAL_DURATION_MS = 700;
 const EXIF_TIME_PATTERN = 'YYYY:MM:DD HH:mm:ssZ';
 
 /** @typedef {{ uri: string, takenAt: string }} PickedImage A temporary file in its original size. */
@@ -18,18 +19,30 @@ export function createCamera() {
     /** Resolves with whether the app may use the camera. The library needs no permission. */
     requestPermission: async () => (await requestCameraPermissionsAsync()).granted,
 
-    takePhoto: async () => listImages(await launchCameraAsync(PICKER_OPTIONS)),
+    takePhoto: () => runPicker(launchCameraAsync),
 
-    choosePhotos: async (limit) =>
-      listImages(
-        await launchImageLibraryAsync({ ...PICKER_OPTIONS, allowsMultipleSelection: limit > 1, selectionLimit: limit }),
-      ),
+    choosePhotos: (limit) =>
+      runPicker(launchImageLibraryAsync, { allowsMultipleSelection: limit > 1, selectionLimit: limit }),
 
     /** Resolves, once, with the result of a picker that was open when Android ended the process. */
     getPendingImages: async () => listImages(await getPendingResultAsync()),
 
     openSettings: () => Linking.openSettings(),
   };
+}
+
+/**
+ * On iOS the picker's promise settles while the picker is still sliding away. A Modal beneath it that closes during
+ * that animation dismisses the picker instead of itself and stays on the screen, so the result waits for the end.
+ */
+async function runPicker(launchPicker, options) {
+  try {
+    return listImages(await launchPicker({ ...PICKER_OPTIONS, ...options }));
+  } finally {
+    if (Platform.OS === 'ios') {
+      await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+    }
+  }
 }
 
 function listImages(result) {

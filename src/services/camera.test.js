@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { createCamera } from './camera';
 
@@ -11,6 +12,11 @@ jest.mock('expo-image-picker');
 
 const camera = createCamera();
 const createResult = (exif) => ({ canceled: false, assets: [{ uri: 'file:///picked.jpg', exif }] });
+
+async function finishPicker(imagesPromise) {
+  await jest.runAllTimersAsync();
+  return imagesPromise;
+}
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T18:00:00Z') }));
 afterEach(() => jest.useRealTimers());
@@ -24,11 +30,21 @@ it('reports a denied permission', async () => {
 it('returns no image when the user cancels', async () => {
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await camera.takePhoto()).toEqual([]);
+  expect(await finishPicker(camera.takePhoto())).toEqual([]);
+});
+
+it('returns only after the dismissal animation on iOS', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  const onResult = jest.fn();
+
+  camera.takePhoto().then(onResult);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });
 
 it('limits the selection in the library', async () => {
-  await camera.choosePhotos(17);
+  await finishPicker(camera.choosePhotos(17));
 
   expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 17 }),
@@ -46,7 +62,7 @@ it.each([
 ])('dates an image that has %s', async (_description, exif, takenAt) => {
   launchImageLibraryAsync.mockResolvedValue(createResult(exif));
 
-  expect(await camera.choosePhotos(1)).toEqual([{ uri: 'file:///picked.jpg', takenAt }]);
+  expect(await finishPicker(camera.choosePhotos(1))).toEqual([{ uri: 'file:///picked.jpg', takenAt }]);
 });
 
 it('returns the image of a pending result', async () => {

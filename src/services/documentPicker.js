@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+
+import { deleteCacheFile } from './cacheFiles';
 
 /** @typedef {{ name: string, size?: number, uploadPart: object }} PickedDocument `uploadPart` is a FormData value. */
 
@@ -19,11 +20,7 @@ export function createDocumentPicker() {
       return { name, size, uploadPart: { uri, name: 'report', type: 'application/octet-stream' } };
     },
 
-    /** Deletes the picker's copy, which may hold residents' names. It never deletes outside the cache. */
-    async releaseDocument({ uploadPart: { uri } }) {
-      if (uri.startsWith(Paths.cache.uri) && new File(uri).exists) {
-        new File(uri).delete();
-      }
-    },
+    /** Deletes the picker's copy, which may hold residents' names. */
+    releaseDocument: async ({ uploadPart }) => deleteCacheFile(uploadPart.uri),
   };
 }

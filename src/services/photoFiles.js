@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+import { deleteCacheFile } from './cacheFiles';
 import { downloadToCache } from './download';
 
 const DIRECTORY_NAME = 'photos';
@@ -16,11 +17,12 @@ export function createPhotoFiles() {
   const getFile = (fileName) => new File(Paths.document, DIRECTORY_NAME, fileName);
 
   return {
-    /** Stores a resized JPEG copy of the image at `sourceUri`, and resolves with its `{ width, height }`. */
+    /** Replaces the picked image at `sourceUri` with a resized JPEG, and resolves with its `{ width, height }`. */
     async savePhoto(sourceUri, fileName) {
       const { uri, width, height } = await resizeImage(sourceUri);
       new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
       await new File(uri).move(getFile(fileName));
+      deleteCacheFile(sourceUri);
       return { width, height };
     },
 

@@ -84,3 +84,11 @@ it('downloads a data URI without keeping a file', async () => {
   expect(uri).toBe('data:image/jpeg;base64,anBlZw==');
   expect(contentsByUri.size).toBe(0);
 });
+
+it("deletes the picker's original once the photo is stored", async () => {
+  contentsByUri.set('file:///cache/picked.jpg', 'original');
+
+  await photoFiles.savePhoto('file:///cache/picked.jpg', 'a.jpg');
+
+  expect([...contentsByUri.keys()]).toEqual(['file:///documents/photos/a.jpg']);
+});

@@ -1,7 +1,7 @@
 /** An in-memory expo-file-system for the tests of services. `contentsByUri` holds its files. */
 export const contentsByUri = new Map();
 
-export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
+export const Paths = { document: 'file:///documents', cache: { uri: 'file:///cache' } };
 
 export class Directory {
   create() {}
@@ -11,7 +11,7 @@ export class File {
   static downloadFileAsync = jest.fn();
 
   constructor(...segments) {
-    this.uri = segments.join('/');
+    this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
   }
 
   get exists() {
