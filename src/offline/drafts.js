@@ -16,13 +16,21 @@ export function createDrafts(database) {
         [membershipId, keyPrefix],
       ),
 
-    writeDraft: (membershipId, key, draft) =>
-      database.executeStatement('INSERT OR REPLACE INTO drafts (membership_id, key, document) VALUES (?, ?, ?)', [
-        membershipId,
-        key,
-        JSON.stringify(draft),
+    /** listDrafts across all memberships of `userId`. */
+    listUserDrafts: (userId, keyPrefix) =>
+      database.queryDocuments('SELECT document FROM drafts WHERE user_id = ? AND instr(key, ?) = 1', [
+        userId,
+        keyPrefix,
       ]),
 
+    writeDraft: ({ userId, membershipId }, key, draft) =>
+      database.executeStatement(
+        'INSERT OR REPLACE INTO drafts (user_id, membership_id, key, document) VALUES (?, ?, ?, ?)',
+        [userId, membershipId, key, JSON.stringify(draft)],
+      ),
+
     deleteDraft: (membershipId, key) => database.executeStatement(DELETE_DRAFT_SQL, [membershipId, key]),
+
+    deleteUserDrafts: (userId) => database.executeStatement('DELETE FROM drafts WHERE user_id = ?', [userId]),
   };
 }

@@ -8,14 +8,14 @@ const MUTATION = { id: 'walk-1', userId: 'user-1', membershipId: 'membership-1' 
 async function storeDraft() {
   const database = createDatabase(createTestDatabase());
   const drafts = createDrafts(database);
-  await drafts.writeDraft('membership-1', 'walk/a', { name: 'a' });
+  await drafts.writeDraft({ userId: 'user-1', membershipId: 'membership-1' }, 'walk/a', { name: 'a' });
   return { drafts, table: createMutationTable(database) };
 }
 
 it("lists only the membership's drafts whose key starts with the prefix", async () => {
   const { drafts } = await storeDraft();
-  await drafts.writeDraft('membership-1', 'note/walk/b', { name: 'b' });
-  await drafts.writeDraft('membership-2', 'walk/c', { name: 'c' });
+  await drafts.writeDraft({ userId: 'user-1', membershipId: 'membership-1' }, 'note/walk/b', { name: 'b' });
+  await drafts.writeDraft({ userId: 'user-1', membershipId: 'membership-2' }, 'walk/c', { name: 'c' });
 
   expect(await drafts.listDrafts('membership-1', 'walk/')).toEqual([{ name: 'a' }]);
 });

@@ -12,6 +12,7 @@ export const MIGRATIONS = [
      document TEXT NOT NULL
    );
    CREATE TABLE drafts (
+    user_id TEXT NOT NULL,
      membership_id TEXT NOT NULL,
      key TEXT NOT NULL,
      document TEXT NOT NULL,

@@ -27,6 +27,8 @@ export function createMutationTable(database) {
 
     deleteMutation: (mutationId) => database.executeStatement('DELETE FROM mutations WHERE id = ?', [mutationId]),
 
+    deleteUserMutations: (userId) => database.executeStatement('DELETE FROM mutations WHERE user_id = ?', [userId]),
+
     deleteMutationsSentUntil: (timestamp) =>
       database.executeStatement('DELETE FROM mutations WHERE sent_at <= ?', [timestamp]),
   };

@@ -13,7 +13,7 @@ export const listDrafts =
 export const writeDraft =
   (key, draft) =>
   (_dispatch, getState, { drafts }) =>
-    drafts.writeDraft(selectSession(getState()).membershipId, key, draft);
+    drafts.writeDraft(selectSession(getState()), key, draft);
 
 export const deleteDraft =
   (key) =>

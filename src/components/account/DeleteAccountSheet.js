@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useSession } from '../../hooks/useSession';
 import { useDeleteAccountMutation, useListSuccessionsQuery } from '../../store/api/accountApi';
-import { dismissMutation, selectPendingCount, selectUserMutations } from '../../store/slices/queueSlice';
+import { selectPendingCount } from '../../store/slices/queueSlice';
 import { signOut } from '../../store/slices/sessionSlice';
+import { deleteUserStorage } from '../../store/userStorage';
 import { showToast } from '../../utils/toast';
 import Banner from '../common/Banner';
 import ConfirmSheet from '../common/ConfirmSheet';
@@ -14,7 +16,7 @@ import SuccessorField from './SuccessorField';
 export default function DeleteAccountSheet({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const mutations = useSelector(selectUserMutations);
+  const { userId } = useSession();
   const pendingCount = useSelector(selectPendingCount);
   const successions = useListSuccessionsQuery().data?.items ?? [];
   const [deleteAccount] = useDeleteAccountMutation();
@@ -25,8 +27,8 @@ export default function DeleteAccountSheet({ onClose }) {
       successor_membership_ids: Object.values(successorIdsByOrgId),
       closed_org_ids: successions.filter(({ candidates }) => candidates.length === 0).map(({ org_id: id }) => id),
     }).unwrap();
-    await Promise.all(mutations.map(({ id }) => dispatch(dismissMutation(id))));
     await dispatch(signOut());
+    await dispatch(deleteUserStorage(userId));
     showToast(t('account.deletion.done'));
   }
 

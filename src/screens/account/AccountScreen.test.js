@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 
 import SessionMonitor from '../../components/account/SessionMonitor';
 import { useSession } from '../../hooks/useSession';
+import { writeDraft } from '../../store/drafts';
 import { enqueueMutations } from '../../store/slices/queueSlice';
 import { createAccount, createTokens } from '../../test/factories';
 import { renderScreen } from '../../test/render';
@@ -114,6 +115,23 @@ it('deletes the account with its successor and its closure', async () => {
     successor_membership_ids: ['membership-9'],
     closed_org_ids: ['org-2'],
   });
+});
+
+it("deletes the account's drafts, unsent changes and photos from the phone", async () => {
+  const { user, services, store } = await renderAccount({
+    responses: { 'POST /audit': createErrorResponse(500, 'internal'), 'DELETE /me': createResponse(204) },
+  });
+  const inputs = { kitchen: { sink: { photos: [{ fileName: 'sink.jpg' }] } } };
+  services.photoFiles.fileNames.add('sink.jpg');
+  await store.dispatch(writeDraft('walk/turn-1', { rooms: ['kitchen'], inputs }));
+  await store.dispatch(enqueueMutations([NOTE]));
+  await user.press(await findButton('Delete account'));
+
+  await user.press(await findButton('Delete my account'));
+
+  await waitFor(() => expect(services.photoFiles.fileNames.size).toBe(0));
+  const database = await services.openDatabase();
+  expect(await database.getAllAsync('SELECT document FROM drafts UNION SELECT document FROM mutations')).toEqual([]);
 });
 
 it('sends a paused change after the plan is renewed from the prompt', async () => {
