@@ -6,3 +6,6 @@ export const sizes = { touchTarget: 44, control: 48, stripe: 4, maxContentWidth:
 
 /** Keeps a column of content readable on a tablet. */
 export const contentColumn = { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' };
+
+/** Without these, an iPhone turns to portrait whenever a Modal opens. */
+export const MODAL_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];

@@ -12,11 +12,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { contentColumn, radii, spacing } from '../../theme/layout';
+import { contentColumn, MODAL_ORIENTATIONS, radii, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import AppText from './AppText';
 import DiscardActions from './DiscardActions';
 import IconButton from './IconButton';
+import ToastHost from './ToastHost';
 
 const SLIDE_DISTANCE = 48;
 const SLIDE_DURATION_MS = 160;
@@ -34,7 +35,14 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={requestClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.overlay, { paddingTop: insets.top + spacing.gutter, backgroundColor: colors.scrim }]}
@@ -78,6 +86,7 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
           {Boolean(footer) && !isConfirmingDiscard && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -4,8 +4,17 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../theme/ThemeContext';
 import Field, { useInputStyle } from './Field';
 
-/** A labelled TextInput. `onChange` receives the text. */
-export default function TextField({ label, hint, error, onChange, onBlur, style, ...inputProps }) {
+/** A labelled TextInput. `onChange` receives the text. A multiline one grows, unless it is `scrollEnabled`. */
+export default function TextField({
+  label,
+  hint,
+  error,
+  onChange,
+  onBlur,
+  scrollEnabled = false,
+  style,
+  ...inputProps
+}) {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const inputStyle = useInputStyle({ hasError: Boolean(error), isFocused });
@@ -22,7 +31,15 @@ export default function TextField({ label, hint, error, onChange, onBlur, style,
         }}
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        style={[inputStyle, styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        // iOS keeps a multiline input above the keyboard only when the input does not scroll by itself.
+        scrollEnabled={scrollEnabled}
+        style={[
+          inputStyle,
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          scrollEnabled && styles.scrollable,
+          { color: colors.text },
+        ]}
         {...inputProps}
       />
     </Field>
@@ -31,5 +48,6 @@ export default function TextField({ label, hint, error, onChange, onBlur, style,
 
 const styles = StyleSheet.create({
   input: { fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 88, maxHeight: 180, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
+  scrollable: { maxHeight: 180 },
 });

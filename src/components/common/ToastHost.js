@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -7,10 +8,27 @@ import { useTheme } from '../../theme/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** Shows the messages of showToast. */
+/**
+ * Shows the messages of showToast. A Modal covers the app's host, so each Sheet has one of its own, which
+ * passes its toast to the host beneath it when the sheet closes.
+ */
 export default function ToastHost() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const visibleToastRef = useRef(null);
+
+  useEffect(
+    () => () => {
+      if (visibleToastRef.current) {
+        Toast.show(visibleToastRef.current);
+      }
+    },
+    [],
+  );
+
+  function setVisibleToast(toast) {
+    visibleToastRef.current = toast;
+  }
 
   const renderToast = ({ type, text1, isVisible }) =>
     isVisible && (
@@ -25,7 +43,14 @@ export default function ToastHost() {
       </View>
     );
 
-  return <Toast config={{ success: renderToast, error: renderToast }} topOffset={insets.top + 68} />;
+  return (
+    <Toast
+      config={{ success: renderToast, error: renderToast }}
+      topOffset={insets.top + 68}
+      onShow={setVisibleToast}
+      onHide={() => setVisibleToast(null)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

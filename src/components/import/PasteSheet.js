@@ -25,6 +25,7 @@ export default function PasteSheet({ importFlow, onClose }) {
         value={pastedText}
         onChange={setPastedText}
         multiline
+        scrollEnabled
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { darkTheme } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/layout';
+import { MODAL_ORIENTATIONS, sizes, spacing } from '../../theme/layout';
 import { ThemeContext } from '../../theme/ThemeContext';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
@@ -27,6 +27,7 @@ export default function PhotoViewer({ photos, initialIndex, timeZone, onClose })
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
       animationType="fade"
       aria-label={t('photo.viewer')}
       onRequestClose={onClose}
