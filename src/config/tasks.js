@@ -1,6 +1,9 @@
 /** In the usual order of work. */
 export const TRADES = ['maintenance', 'paint', 'cleaning', 'carpet', 'inspection', 'other'];
 
+/** The trades that fix things. */
+export const WORK_TRADES = TRADES.filter((trade) => trade !== 'inspection');
+
 export const TRADE_ICONS = {
   maintenance: 'construct',
   paint: 'color-fill',

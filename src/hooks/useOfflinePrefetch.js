@@ -1,6 +1,6 @@
-import { createBoardParams, DEFAULT_FILTERS, listVisibleStages } from '../components/board/boardFilters';
 import { useListPropertiesQuery } from '../store/api/propertyApi';
 import { useListTasksQuery } from '../store/api/taskApi';
+import { createBoardParams, DEFAULT_FILTERS, listVisibleStages } from '../utils/boardFilters';
 import { useBoardColumns } from './useBoardColumns';
 import { usePreference } from './usePreference';
 import { useSession } from './useSession';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { renderPortfolioReport } from '../reports/portfolioReport';
 import { useGetAccountQuery } from '../store/api/accountApi';
 import { buildFileName } from '../utils/fileNames';
-import { showToast } from '../utils/toast';
+import { showErrorToast } from '../utils/toast';
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
 import { useSubmission } from './useSubmission';
@@ -21,7 +21,7 @@ export function usePortfolioSharing(portfolio) {
         renderPortfolioReport({ portfolio, title }, { t, language: i18n.language, ...formatter }),
         buildFileName([title, t('portfolio.report.label')], 'pdf'),
       ),
-    () => showToast(t('errors.unknown'), 'error'),
+    (error) => showErrorToast(t, error),
   );
 
   return { icon: 'share-outline', label: t('portfolio.report.share'), disabled: isSubmitting, onPress: submit };

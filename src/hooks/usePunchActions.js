@@ -4,8 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { createPhotoMutation } from '../offline/mutationTypes/photo';
 import { enqueueMutations } from '../store/slices/queueSlice';
-import { translateError } from '../utils/errors';
-import { showToast } from '../utils/toast';
+import { showErrorToast } from '../utils/toast';
 
 /** Returns the queued writes to a turn's punch list. `taskId` is the task that the user is looking at, if any. */
 export function usePunchActions({ turnId, unitNumber, taskId = null }) {
@@ -38,7 +37,7 @@ export function usePunchActions({ turnId, unitNumber, taskId = null }) {
 
     toggleItem(item) {
       Haptics.selectionAsync();
-      return updateItem(item, { done: !item.done }).catch((error) => showToast(translateError(t, error), 'error'));
+      return updateItem(item, { done: !item.done }).catch((error) => showErrorToast(t, error));
     },
 
     /** Adds an item for each of `itemValues` first. */

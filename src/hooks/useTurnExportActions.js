@@ -5,9 +5,8 @@ import { listReportPhotoIds, MAX_REPORT_PHOTO_COUNT } from '../reports/reportPho
 import { renderTurnReport } from '../reports/turnReport';
 import { downloadThumbnails, fetchTurnReport, shareExport } from '../store/exports';
 import { selectIsOnline } from '../store/slices/connectionSlice';
-import { translateError } from '../utils/errors';
 import { buildFileName } from '../utils/fileNames';
-import { showToast } from '../utils/toast';
+import { showErrorToast, showToast } from '../utils/toast';
 import { useServices } from './useServices';
 import { useSubmission } from './useSubmission';
 
@@ -19,7 +18,7 @@ export function useTurnExportActions(turn) {
   const isOnline = useSelector(selectIsOnline);
   const submission = useSubmission(
     (shareFile) => shareFile(),
-    (error) => showToast(translateError(t, error), 'error'),
+    (error) => showErrorToast(t, error),
   );
   const getFileName = (title, extension) => buildFileName([title, turn.unit_number, turn.property_name], extension);
 

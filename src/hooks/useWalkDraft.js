@@ -5,8 +5,8 @@ import { useDispatch } from 'react-redux';
 
 import { deleteDraft, writeDraft } from '../store/drafts';
 import { enqueueMutations } from '../store/slices/queueSlice';
+import { createWalkMutations } from '../store/walkMutations';
 import { getWalkDraftKey, listPhotos } from '../utils/walkDraft';
-import { createWalkMutations } from '../utils/walkMutations';
 import { parseRoom, suggestRooms } from '../utils/walkRooms';
 import { useServices } from './useServices';
 import { useWalks } from './useWalks';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { canWalkUnit } from '../components/work/taskWalk';
 import { isUnfinished } from '../config/tasks';
 import { walkApi } from '../store/api/walkApi';
 import { selectIsOnline } from '../store/slices/connectionSlice';
+import { canWalkUnit } from '../utils/taskWalk';
 import { useSession } from './useSession';
 
 const MAX_TURN_COUNT = 25;

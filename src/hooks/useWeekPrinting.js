@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { renderWeekReport } from '../reports/weekReport';
-import { showToast } from '../utils/toast';
+import { showErrorToast } from '../utils/toast';
 import { useFormatter } from './useFormatter';
 import { useMembers } from './useMembers';
 import { useServices } from './useServices';
@@ -21,7 +21,7 @@ export function useWeekPrinting(week, property) {
       printing.printHtml(
         renderWeekReport({ week, property }, { t, language: i18n.language, formatDate, getMemberName }),
       ),
-    (error) => error.code !== PRINT_CANCELLED_CODE && showToast(t('errors.unknown'), 'error'),
+    (error) => error.code !== PRINT_CANCELLED_CODE && showErrorToast(t, error),
   );
 
   return { icon: 'print-outline', label: t('schedule.week.print'), disabled: !week, onPress: submit };

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSubmission } from '../../hooks/useSubmission';
-import { translateError } from '../../utils/errors';
-import { showToast } from '../../utils/toast';
+import { showErrorToast, showToast } from '../../utils/toast';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 
@@ -19,7 +18,7 @@ export default function ResendCodeButton({ onResend }) {
       setRemainingSeconds(RESEND_DELAY_SECONDS);
       showToast(t('auth.code.resent'));
     },
-    (error) => showToast(translateError(t, error), 'error'),
+    (error) => showErrorToast(t, error),
   );
 
   useEffect(() => {

@@ -8,8 +8,8 @@ import { useTheme } from '../../theme/ThemeContext';
 import AppText from '../common/AppText';
 import CardList from '../common/CardList';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import NextPageButton from '../common/NextPageButton';
 import SectionHeader from '../common/SectionHeader';
-import NextPageButton from './NextPageButton';
 import TurnCard from './TurnCard';
 
 export const COLUMN_PADDING = spacing.cardGap / 2;

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListMembersQuery } from '../../store/api/teamApi';
+import { DEFAULT_FILTERS, FLAGS, SORTS, STAGES } from '../../utils/boardFilters';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import ChipField from '../common/ChipField';
 import SelectField from '../common/SelectField';
 import Sheet from '../common/Sheet';
-import { DEFAULT_FILTERS, FLAGS, SORTS, STAGES } from './boardFilters';
 
 export default function BoardFilterSheet({ filters, onApply, onClose }) {
   const { t } = useTranslation();

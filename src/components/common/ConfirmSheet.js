@@ -13,6 +13,7 @@ export default function ConfirmSheet({
   confirmLabel,
   isDestructive,
   isQueued,
+  isConfirmDisabled,
   onConfirm,
   onClose,
   children,
@@ -34,6 +35,7 @@ export default function ConfirmSheet({
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isQueued={isQueued}
+            disabled={isConfirmDisabled}
           />
           <Button variant="secondary" label={t('common.notNow')} onPress={onClose} />
         </>

@@ -5,9 +5,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSession } from '../../hooks/useSession';
 import { listNotifications } from '../../store/api/notificationApi';
 import { countDays } from '../../utils/dates';
-import NextPageButton from '../board/NextPageButton';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
+import NextPageButton from '../common/NextPageButton';
 import SectionHeader from '../common/SectionHeader';
 import NotificationCard from './NotificationCard';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TRADE_ICONS } from '../../config/tasks';
+import { TRADE_ICONS, WORK_TRADES } from '../../config/tasks';
 import Icon from '../common/Icon';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
@@ -10,7 +10,7 @@ import MenuSheet from '../common/MenuSheet';
 import SectionHeader from '../common/SectionHeader';
 import TradeTile from '../task/TradeTile';
 import DraftTaskRow from './DraftTaskRow';
-import { ADDABLE_TRADES, createTaskKey } from './draftTasks';
+import { createTaskKey } from './draftTasks';
 
 const MAX_TASK_COUNT = 30;
 
@@ -56,7 +56,7 @@ export default function DraftTaskList({ tasks, plan, today, moveOutDate, deadlin
       {isAdding && (
         <MenuSheet
           title={t('planning.task.add')}
-          actions={ADDABLE_TRADES.map((trade) => ({
+          actions={WORK_TRADES.map((trade) => ({
             label: t(`trades.${trade}`),
             icon: TRADE_ICONS[trade],
             onPress: () => addTask(trade),

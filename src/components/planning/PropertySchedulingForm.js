@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TRADES } from '../../config/tasks';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSetDefaultAssigneesMutation } from '../../store/api/planningApi';
 import { useUpdatePropertyMutation } from '../../store/api/propertyApi';
 import { showToast } from '../../utils/toast';
@@ -14,7 +15,6 @@ import FormScreen from '../common/FormScreen';
 import ListGroup from '../common/ListGroup';
 import DefaultAssigneeRow from './DefaultAssigneeRow';
 import NonWorkingDatesField from './NonWorkingDatesField';
-import { useRecordForm } from './useRecordForm';
 
 export default function PropertySchedulingForm({ property, defaultAssignees, onSaved }) {
   const { t } = useTranslation();

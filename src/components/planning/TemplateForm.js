@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import {
   useCreateTemplateMutation,
   useDeleteTemplateMutation,
@@ -14,7 +15,6 @@ import FormScreen from '../common/FormScreen';
 import ListGroup from '../common/ListGroup';
 import SwitchRow from '../common/SwitchRow';
 import TemplateTaskList from './TemplateTaskList';
-import { useRecordForm } from './useRecordForm';
 
 const INITIAL_TASKS = [
   { trade: 'maintenance', scope: '', working_day_offset: 1 },

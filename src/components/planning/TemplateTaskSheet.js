@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WORK_TRADES } from '../../config/tasks';
 import ChipField from '../common/ChipField';
 import Sheet from '../common/Sheet';
-import { ADDABLE_TRADES } from './draftTasks';
 import OffsetStepper from './OffsetStepper';
 import ScopeField from './ScopeField';
 import TaskSheetActions from './TaskSheetActions';
@@ -26,7 +26,7 @@ export default function TemplateTaskSheet({ initialTask, isNew, onSave, onRemove
       {!isInspection && (
         <ChipField
           label={t('templates.trade')}
-          options={ADDABLE_TRADES.map((trade) => ({ value: trade, label: t(`trades.${trade}`) }))}
+          options={WORK_TRADES.map((trade) => ({ value: trade, label: t(`trades.${trade}`) }))}
           {...getFieldProps('trade')}
         />
       )}

@@ -1,9 +1,6 @@
-import { TRADES } from '../../config/tasks';
+import { WORK_TRADES } from '../../config/tasks';
 
-/** Every turn has its inspection already. */
-export const ADDABLE_TRADES = TRADES.filter((trade) => trade !== 'inspection');
-
-const WORK_ORDER = [...ADDABLE_TRADES, 'inspection'];
+const WORK_ORDER = [...WORK_TRADES, 'inspection'];
 
 /**
  * Returns the tasks of `template` with the user's `edits` applied. `edits` maps a task's key to the

@@ -1,7 +1,8 @@
-import { useForm } from 'react-hook-form';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useCreatePropertyMutation, useUpdatePropertyMutation } from '../../store/api/propertyApi';
 import FormField from '../common/FormField';
 import FormScreen from '../common/FormScreen';
@@ -14,16 +15,18 @@ export default function PropertyForm({ property, onSaved }) {
   const { t } = useTranslation();
   const [createProperty] = useCreatePropertyMutation();
   const [updateProperty] = useUpdatePropertyMutation();
-  const form = useForm({
-    defaultValues: {
+  const savedValues = useMemo(
+    () => ({
       name: property?.name ?? '',
       address: property?.address ?? '',
       time_zone: property?.time_zone ?? getPhoneTimeZone(),
       target_days: String(property?.target_days ?? DEFAULT_TARGET_DAYS),
       contact_phone: property?.contact_phone ?? '',
       entry_instructions: property?.entry_instructions ?? '',
-    },
-  });
+    }),
+    [property],
+  );
+  const form = useRecordForm(savedValues);
 
   const submission = useFormSubmission(form, async (values, idempotencyKey) => {
     const data = { ...values, target_days: Number(values.target_days) };

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMPTY_PUNCH_ITEM, PUNCH_TRADES } from '../../config/punchItems';
+import { EMPTY_PUNCH_ITEM } from '../../config/punchItems';
+import { WORK_TRADES } from '../../config/tasks';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { useServices } from '../../hooks/useServices';
@@ -20,7 +21,7 @@ export default function AddPunchItemSheet({ source, actions, onClose }) {
   const { photoFiles } = useServices();
   const [photos, setPhotos] = useState([]);
   const form = useForm({
-    defaultValues: { ...EMPTY_PUNCH_ITEM, ...(PUNCH_TRADES.includes(source.trade) && { trade: source.trade }) },
+    defaultValues: { ...EMPTY_PUNCH_ITEM, ...(WORK_TRADES.includes(source.trade) && { trade: source.trade }) },
   });
 
   // The input is the capture's context, so that it returns with the photos after Android ends the process.

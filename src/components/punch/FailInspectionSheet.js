@@ -15,7 +15,7 @@ import TradeTile from '../task/TradeTile';
 import PunchItemFields from './PunchItemFields';
 
 /** Fails the inspection `task` with the turn's open punch items and those that are entered here. */
-export default function FailInspectionSheet({ task, requestedAt, onClose }) {
+export default function FailInspectionSheet({ task, requestedAt, isLocked, onClose }) {
   const { t } = useTranslation();
   const openItems = useTaskPunchItems(task, requestedAt).filter(({ done }) => !done);
   const actions = useTaskPunchActions(task);
@@ -42,7 +42,15 @@ export default function FailInspectionSheet({ task, requestedAt, onClose }) {
       subtitle={t('common.unit', { number: task.unit_number })}
       isDirty={hasDescription}
       onClose={onClose}
-      footer={<SubmitButton submission={failure} variant="danger" label={t('punch.fail.confirm')} isQueued />}
+      footer={
+        <SubmitButton
+          submission={failure}
+          variant="danger"
+          label={t('punch.fail.confirm')}
+          disabled={isLocked}
+          isQueued
+        />
+      }
     >
       <Banner tone="amber" icon="arrow-undo" message={t('punch.fail.explanation')} />
       {openItems.length > 0 && (

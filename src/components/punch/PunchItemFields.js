@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PUNCH_TRADES } from '../../config/punchItems';
+import { WORK_TRADES } from '../../config/tasks';
 import ChipField from '../common/ChipField';
 import FormField from '../common/FormField';
 import SwitchRow from '../common/SwitchRow';
@@ -10,7 +10,7 @@ const MAX_DESCRIPTION_LENGTH = 1000;
 /** The fields `description`, `trade` and `resident_damage` of `form`. Other props go to the description. */
 export default function PunchItemFields({ form, hasTrade = true, ...descriptionProps }) {
   const { t } = useTranslation();
-  const tradeOptions = PUNCH_TRADES.map((trade) => ({ value: trade, label: t(`trades.${trade}`) }));
+  const tradeOptions = WORK_TRADES.map((trade) => ({ value: trade, label: t(`trades.${trade}`) }));
 
   return (
     <>

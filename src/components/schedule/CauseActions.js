@@ -4,9 +4,8 @@ import { useMembers } from '../../hooks/useMembers';
 import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useSendReminderMutation } from '../../store/api/scheduleApi';
-import { translateError } from '../../utils/errors';
 import { callPhone } from '../../utils/phone';
-import { showToast } from '../../utils/toast';
+import { showErrorToast } from '../../utils/toast';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 
@@ -18,7 +17,7 @@ export default function CauseActions({ turnId, task, onAction }) {
   const [sendReminder, { isSuccess: isReminded }] = useSendReminderMutation();
   const reminder = useSubmission(
     (_input, idempotencyKey) => sendReminder({ turnId, taskId: task.id, idempotencyKey }).unwrap(),
-    (error) => showToast(translateError(t, error), 'error'),
+    (error) => showErrorToast(t, error),
   );
   const reassignProps = { label: t('schedule.blocking.reassign'), onPress: () => onAction('reassign') };
 

@@ -1,5 +1,6 @@
 import { ALL_ROLES } from '../../config/roles';
 import { TRADES } from '../../config/tasks';
+import { removeAccents } from '../../utils/text';
 import { describeTrades } from './accessText';
 
 /**
@@ -32,9 +33,5 @@ function listSectionRows(title, type, records) {
 
 /** Removes letter case and accents, so that "jose" finds "José". */
 function normalizeText(text) {
-  return text
-    .trim()
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  return removeAccents(text.trim().toLowerCase());
 }

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PUNCH_TRADES } from '../../config/punchItems';
-import { TRADE_ICONS } from '../../config/tasks';
+import { TRADE_ICONS, WORK_TRADES } from '../../config/tasks';
 import { isDefect, MAX_ITEM_NOTE_LENGTH, MAX_ITEM_PHOTO_COUNT } from '../../config/walkChecklist';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
@@ -72,7 +71,7 @@ export default function WalkItemDetails({ entry, label, isAddingPhotos, onChange
         <MenuSheet
           title={t('punch.trade')}
           subtitle={label}
-          actions={PUNCH_TRADES.map((trade) => ({
+          actions={WORK_TRADES.map((trade) => ({
             label: t(`trades.${trade}`),
             icon: TRADE_ICONS[trade],
             onPress: () => onChange({ trade }),

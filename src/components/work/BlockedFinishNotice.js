@@ -18,7 +18,7 @@ export default function BlockedFinishNotice({ taskId }) {
   return (
     <>
       <Banner tone="red" message={t('work.finish.blocked', { cause: translateError(t, photo.error) })} />
-      <RetakeButton photoId={photo.id} />
+      <RetakeButton key={photo.id} photoId={photo.id} />
     </>
   );
 }

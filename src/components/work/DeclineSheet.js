@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
@@ -9,9 +8,8 @@ import SubmitButton from '../common/SubmitButton';
 import ReasonField from '../turn/ReasonField';
 import { formatTaskTitle } from './taskText';
 
-export default function DeclineSheet({ task, actions, onClose }) {
+export default function DeclineSheet({ task, actions, isLocked, onClose }) {
   const { t } = useTranslation();
-  const isLocked = useDoubleTapLock(actions.sheet.openedAt);
   const form = useForm({ defaultValues: { reason: '' } });
   const submission = useFormSubmission(form, ({ reason }) =>
     actions.saveStatus(task, 'declined', { reason: reason.trim() }),

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useOwnerPhotos } from '../../hooks/useOwnerPhotos';
 import { useTaskPunchItems } from '../../hooks/usePunchItems';
 import { useSubmission } from '../../hooks/useSubmission';
@@ -15,14 +14,13 @@ import PhotoStrip from '../photo/PhotoStrip';
 import { formatTaskTitle } from './taskText';
 
 /** Finishes a task, or passes an inspection. Without a photo, the only way on is to add one. */
-export default function FinishSheet({ task, requestedAt, actions, onClose }) {
+export default function FinishSheet({ task, requestedAt, actions, isLocked, onClose }) {
   const { t } = useTranslation();
   const photos = useOwnerPhotos(task.id, task.photos, requestedAt).filter((photo) => photo.upload_state !== 'failed');
   const openItems = useTaskPunchItems(task, requestedAt).filter(({ done }) => !done);
   const hasPhoto = photos.length > 0;
   const hasUploadedPhoto = photos.some((photo) => photo.upload_state === 'uploaded');
   const submission = useSubmission(() => actions.saveStatus(task, 'finished', { hasUploadedPhoto }));
-  const isLocked = useDoubleTapLock(actions.sheet.openedAt);
   const { isSaving } = actions.capture;
   const kind = task.trade === 'inspection' ? 'inspection' : 'job';
 

@@ -1,3 +1,4 @@
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import FailInspectionSheet from '../punch/FailInspectionSheet';
 import DeclineSheet from './DeclineSheet';
 import EarlyStartSheet from './EarlyStartSheet';
@@ -14,11 +15,21 @@ const SHEETS = {
   recordStatus: RecordStatusSheet,
 };
 
-/** Renders the sheet that `actions`, a result of useTaskActions, has open. */
+/** Renders the sheet that `actions`, a result of useTaskActions, has open. A sheet `isLocked` against a double tap. */
 export default function TaskActionSheet({ task, requestedAt, actions }) {
+  const isLocked = useDoubleTapLock(actions.sheet?.openedAt ?? 0);
+
   if (!actions.sheet) {
     return null;
   }
   const OpenSheet = SHEETS[actions.sheet.name];
-  return <OpenSheet task={task} requestedAt={requestedAt} actions={actions} onClose={actions.closeSheet} />;
+  return (
+    <OpenSheet
+      task={task}
+      requestedAt={requestedAt}
+      actions={actions}
+      isLocked={isLocked}
+      onClose={actions.closeSheet}
+    />
+  );
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useSession } from '../../hooks/useSession';
+import { canWalkUnit, getWalkParams } from '../../utils/taskWalk';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
-import { canWalkUnit, getWalkParams } from './taskWalk';
 
 /** The assignee's next steps. `actions` is a result of useTaskActions. A card `isCompact`, and leaves out the rare steps. */
 export default function TaskButtons({ task, actions, isCompact = false }) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isUnfinished } from '../../config/tasks';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSession } from '../../hooks/useSession';
+import { canWalkUnit, getWalkParams } from '../../utils/taskWalk';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ScrollContent from '../common/ScrollContent';
@@ -16,7 +17,6 @@ import TaskNotes from './TaskNotes';
 import TaskPhotos from './TaskPhotos';
 import TaskSummary from './TaskSummary';
 import { getReadiness } from './taskText';
-import { canWalkUnit, getWalkParams } from './taskWalk';
 
 export default function TaskContent({ task, actions, onRefresh }) {
   const { t } = useTranslation();

@@ -3,12 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import BoardColumns from '../../components/board/BoardColumns';
-import {
-  countActiveFilters,
-  createBoardParams,
-  DEFAULT_FILTERS,
-  listVisibleStages,
-} from '../../components/board/boardFilters';
 import BoardFilterSheet from '../../components/board/BoardFilterSheet';
 import EmptyBoard from '../../components/board/EmptyBoard';
 import StageChips from '../../components/board/StageChips';
@@ -24,6 +18,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { usePropertyFilter } from '../../hooks/usePropertyFilter';
 import { useSelectedStage } from '../../hooks/useSelectedStage';
 import { spacing } from '../../theme/layout';
+import { countActiveFilters, createBoardParams, DEFAULT_FILTERS, listVisibleStages } from '../../utils/boardFilters';
 
 const SEARCH_DELAY_MS = 250;
 

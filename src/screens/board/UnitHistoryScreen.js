@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { STAGES } from '../../components/board/boardFilters';
-import NextPageButton from '../../components/board/NextPageButton';
 import TurnCard from '../../components/board/TurnCard';
 import CardList from '../../components/common/CardList';
 import EmptyState from '../../components/common/EmptyState';
+import NextPageButton from '../../components/common/NextPageButton';
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
 import { useListTurnsInfiniteQuery } from '../../store/api/boardApi';
+import { STAGES } from '../../utils/boardFilters';
 
 export default function UnitHistoryScreen({ route }) {
   const { unitId, unitNumber } = route.params;

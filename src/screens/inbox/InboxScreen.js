@@ -11,8 +11,7 @@ import {
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
 } from '../../store/api/notificationApi';
-import { translateError } from '../../utils/errors';
-import { showToast } from '../../utils/toast';
+import { showErrorToast } from '../../utils/toast';
 
 export default function InboxScreen({ navigation }) {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export default function InboxScreen({ navigation }) {
   async function handleMarkAllRead() {
     const { error } = await markAllRead();
     if (error) {
-      showToast(translateError(t, error), 'error');
+      showErrorToast(t, error);
     }
   }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import MissingRecordScreen from '../../components/common/MissingRecordScreen';
 import PropertySchedulingForm from '../../components/planning/PropertySchedulingForm';
-import UnavailableFormScreen from '../../components/planning/UnavailableFormScreen';
 import { useGetDefaultAssigneesQuery } from '../../store/api/planningApi';
 import { useListPropertiesQuery } from '../../store/api/propertyApi';
 
@@ -14,10 +14,7 @@ export default function PropertySchedulingScreen({ route, navigation }) {
 
   if (!property || !assigneesQuery.data) {
     return (
-      <UnavailableFormScreen
-        title={t('propertyScheduling.title')}
-        query={property ? assigneesQuery : propertiesQuery}
-      />
+      <MissingRecordScreen title={t('propertyScheduling.title')} query={property ? assigneesQuery : propertiesQuery} />
     );
   }
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import MissingRecordScreen from '../../components/common/MissingRecordScreen';
 import TemplateForm from '../../components/planning/TemplateForm';
-import UnavailableFormScreen from '../../components/planning/UnavailableFormScreen';
 import { useListTemplatesQuery } from '../../store/api/planningApi';
 
 /** Edits the template `templateId`, or adds one without it. */
@@ -12,7 +12,7 @@ export default function TemplateFormScreen({ route, navigation }) {
   const template = templatesQuery.data?.items.find(({ id }) => id === templateId);
 
   if (templateId && !template) {
-    return <UnavailableFormScreen title={t('templates.edit')} query={templatesQuery} />;
+    return <MissingRecordScreen title={t('templates.edit')} query={templatesQuery} />;
   }
   return <TemplateForm template={template} onDone={navigation.goBack} />;
 }

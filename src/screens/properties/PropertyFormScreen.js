@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../components/common/EmptyState';
-import QueryContent from '../../components/common/QueryContent';
-import Screen from '../../components/common/Screen';
+import MissingRecordScreen from '../../components/common/MissingRecordScreen';
 import PropertyForm from '../../components/property/PropertyForm';
 import { useListPropertiesQuery } from '../../store/api/propertyApi';
 
@@ -19,11 +17,5 @@ export default function PropertyFormScreen({ route, navigation }) {
   if (property) {
     return <PropertyForm property={property} onSaved={navigation.goBack} />;
   }
-  return (
-    <Screen isModal title={t('properties.edit')}>
-      <QueryContent query={propertiesQuery} skeletonShape="rows">
-        {() => <EmptyState icon="business-outline" tone="neutral" title={t('errors.not_found')} />}
-      </QueryContent>
-    </Screen>
-  );
+  return <MissingRecordScreen title={t('properties.edit')} query={propertiesQuery} />;
 }

@@ -139,6 +139,16 @@ describe('Accept, Start and Decline', () => {
     await waitForUpdates([{ status: 'started' }]);
   });
 
+  it('does not confirm an early start on a double tap of Start', async () => {
+    const { listUpdates } = await renderMyWork([{ status: 'accepted', move_out_date: '2027-01-13' }]);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Start anyway' }));
+    await runEventLoop();
+
+    expect(listUpdates()).toEqual([]);
+  });
+
   it('sends the reason of a decline', async () => {
     const { user, pressButton, waitForUpdates } = await renderMyWork([{}], {
       responses: { [UPDATE_ROUTE]: createResponse(204) },

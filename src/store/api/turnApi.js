@@ -51,6 +51,5 @@ export const {
   useListAuditEntriesInfiniteQuery,
   usePreviewRescheduleQuery,
   useClearBlockerMutation,
-  useAddTaskMutation,
   useUpdateTaskMutation,
 } = turnApi;

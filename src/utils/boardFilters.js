@@ -1,4 +1,4 @@
-import { CLOSED_STAGES, OPEN_STAGES } from '../../config/turns';
+import { CLOSED_STAGES, OPEN_STAGES } from '../config/turns';
 
 export const STAGES = [...OPEN_STAGES, ...CLOSED_STAGES];
 

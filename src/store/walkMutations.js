@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { isDefect } from '../config/walkChecklist';
 import { createPhotoMutation } from '../offline/mutationTypes/photo';
-import { isOnPunchList, listPhotos, listRatedEntries } from './walkDraft';
-import { getEntryLabel } from './walkRooms';
+import { isOnPunchList, listPhotos, listRatedEntries } from '../utils/walkDraft';
+import { getEntryLabel } from '../utils/walkRooms';
 
 /** Returns the inputs for enqueueMutations that save `draft`: the walk, then its photos. */
 export function createWalkMutations(t, draft) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../common/Button';
+import Button from './Button';
 
 /** Loads the next page of an infinite `query`, if it has one. */
 export default function NextPageButton({ query }) {

@@ -1,0 +1,4 @@
+/** "José" becomes "Jose". */
+export function removeAccents(text) {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
