@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createBilling } from './billing';
@@ -10,6 +9,7 @@ import { createNetwork } from './network';
 import { createPhotoFiles } from './photoFiles';
 import { createPrinting } from './printing';
 import { createPush } from './push';
+import { createSecureStore } from './secureStore';
 import { createSharing } from './sharing';
 import { createSocket } from './socket';
 
@@ -17,7 +17,7 @@ import { createSocket } from './socket';
 export function createServices({ apiUrl, sentryDsn }) {
   return {
     apiUrl,
-    secureStore: SecureStore,
+    secureStore: createSecureStore(),
     settingsStorage: AsyncStorage,
     openDatabase: () => openDatabaseAsync('turnstead.db'),
     network: createNetwork(),
