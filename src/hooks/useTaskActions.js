@@ -26,7 +26,8 @@ export function useTaskActions() {
   /** Rejects when the phone cannot store the change. */
   async function saveStatus(task, status, options) {
     await dispatch(enqueueTaskStatus(task, status, options));
-    closeSheet();
+    // A sheet that was opened during the write stays open.
+    setSheet((currentSheet) => (currentSheet === sheet ? null : currentSheet));
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     const message = t(`work.saved.${status}`, { number: task.unit_number });
     // These two move the task out of sight, so they need a visible confirmation.

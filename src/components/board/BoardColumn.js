@@ -12,7 +12,8 @@ import NextPageButton from '../common/NextPageButton';
 import SectionHeader from '../common/SectionHeader';
 import TurnCard from './TurnCard';
 
-export const COLUMN_PADDING = spacing.cardGap / 2;
+/** Columns are one gutter apart, so the previous column ends exactly at the screen's edge. */
+export const COLUMN_PADDING = spacing.gutter / 2;
 
 /** `column` is one of useBoardColumns. */
 export default function BoardColumn({ column, width, onRefresh }) {

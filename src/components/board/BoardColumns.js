@@ -7,7 +7,7 @@ import BoardColumn, { COLUMN_PADDING } from './BoardColumn';
 
 const MIN_COLUMN_WIDTH = 320;
 const EDGE_PADDING = spacing.gutter - COLUMN_PADDING;
-const NEXT_COLUMN_VISIBLE_WIDTH = 27;
+const NEXT_COLUMN_VISIBLE_WIDTH = 26;
 
 /** Pages sideways through `columns`, with as many side by side as fit and the next one showing at the edge. */
 export default function BoardColumns({ columns, selectedStage, onSelect, onRefresh }) {

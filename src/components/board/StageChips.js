@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme/layout';
+import { useIsMotionReduced } from '../../theme/motion';
 import Chip from '../common/Chip';
 
 const CHIP_GAP = 8;
@@ -11,6 +12,7 @@ const CHIP_GAP = 8;
 export default function StageChips({ stages, columns, selectedStage, onSelect }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef(null);
   const [chipWidths, setChipWidths] = useState({});
 
@@ -21,8 +23,8 @@ export default function StageChips({ stages, columns, selectedStage, onSelect })
   const scrollOffset = Math.max(0, selectedChipStart - (width - getChipWidth(selectedStage)) / 2);
 
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    scrollViewRef.current.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
 
   return (
     <ScrollView
