@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 const { addDays, createEmail } = require('./support/api');
-const { test, expect, signIn } = require('./support/fixtures');
+const { test, expect, signUp } = require('./support/fixtures');
 
 const SAMPLE_DIRECTORY = path.resolve('server/internal/importer/testdata');
 
@@ -28,11 +28,7 @@ function buildRentRoll() {
 
 test('a new e-mail address gets from a rent roll to a board of turns', async ({ openApp }) => {
   const page = await openApp(null);
-  await signIn(page, createEmail());
-  await page.getByRole('button', { name: 'Create an organization' }).click();
-  await page.getByLabel('Organization name').fill('Harbor Homes');
-  await page.getByLabel('Your name').fill('Noor Aziz');
-  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await signUp(page, createEmail());
 
   await page.getByRole('button', { name: /Add units/ }).click();
   await page

@@ -1,19 +1,16 @@
 const { test, expect, setOffline } = require('./support/fixtures');
-
-function getBoardCard(page, stageName) {
-  return page.getByRole('group', { name: stageName, exact: true }).getByRole('button', { name: 'Unit 204' });
-}
+const { getBoardColumn, getTurnCard } = require('./support/locators');
 
 test("a technician's Start moves the card on the manager's board", async ({ org, openApp }) => {
   await org.createTurn();
   const managerPage = await openApp(org.sm, '/board');
-  await expect(getBoardCard(managerPage, 'Vacant')).toBeVisible();
+  await expect(getTurnCard(getBoardColumn(managerPage, 'Vacant'), '204')).toBeVisible();
   const technicianPage = await openApp(org.tech);
 
   await technicianPage.getByRole('button', { name: 'Accept', exact: true }).click();
   await technicianPage.getByRole('button', { name: 'Start', exact: true }).click();
 
-  await expect(getBoardCard(managerPage, 'In progress')).toBeVisible();
+  await expect(getTurnCard(getBoardColumn(managerPage, 'In progress'), '204')).toBeVisible();
   await expect(managerPage.getByLabel('Inbox, 2 unread')).toBeVisible();
 });
 

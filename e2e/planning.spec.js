@@ -1,9 +1,8 @@
 const { addDays } = require('./support/api');
 const { chooseDate } = require('./support/calendar');
 const { test, expect } = require('./support/fixtures');
+const { getButton } = require('./support/locators');
 const { createTapCounter } = require('./support/tapCounter');
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Opens the form from the board and chooses the units with `unitNumbers`. */
 async function chooseUnits(page, unitNumbers, tap = (locator) => locator.click()) {

@@ -1,14 +1,9 @@
 const { createEmail } = require('./support/api');
-const { test, expect, signIn } = require('./support/fixtures');
+const { test, expect, signIn, signUp } = require('./support/fixtures');
 
 test('a new user creates an organization and stays signed in after a restart', async ({ openApp }) => {
   const page = await openApp(null);
-  await signIn(page, createEmail());
-
-  await page.getByRole('button', { name: 'Create an organization' }).click();
-  await page.getByLabel('Organization name').fill('Alder Living');
-  await page.getByLabel('Your name').fill('Priya Mehta');
-  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await signUp(page, createEmail());
   await page.getByRole('tab', { name: 'More' }).waitFor();
   await page.reload();
 

@@ -1,6 +1,6 @@
 const { test, expect } = require('./support/fixtures');
+const { getButton } = require('./support/locators');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getPrompt = (page) => page.getByRole('dialog', { name: 'The subscription has lapsed' });
 const setPlanStatus = (org, status) => org.pm.send('POST', '/billing/sync', { receipt: `fake:${status}` });
 

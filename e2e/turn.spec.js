@@ -1,16 +1,14 @@
 const { addDays } = require('./support/api');
 const { chooseDate } = require('./support/calendar');
 const { test, expect, setOffline } = require('./support/fixtures');
-
-const getCard = (page, unitNumber) => page.getByRole('button', { name: `Unit ${unitNumber}` });
-const getColumn = (page, stageName) => page.getByRole('group', { name: stageName, exact: true });
+const { getBoardColumn, getTurnCard } = require('./support/locators');
 
 test('acceptance check 3: Vacancy loss accrual', async ({ org, openApp }) => {
   await org.createTurn({ moveOutDate: addDays(org.today, -10) });
   const page = await openApp(org.sm, '/board');
-  await expect(getCard(getColumn(page, 'Vacant'), '204')).toContainText('$480');
+  await expect(getTurnCard(getBoardColumn(page, 'Vacant'), '204')).toContainText('$480');
 
-  await getCard(page, '204').click();
+  await getTurnCard(page, '204').click();
 
   await expect(page.getByText('day 10 · $48 a day')).toBeVisible();
   await expect(page.getByText('$480', { exact: true }).filter({ visible: true })).toHaveCount(1);
@@ -55,7 +53,7 @@ test('the board searches, filters and remembers its filters', async ({ org, open
   const cancelledTurn = await org.createTurn({ unitNumber: '303' });
   await org.sm.send('POST', `/turns/${cancelledTurn.id}/cancel`, { reason: 'Resident renewed' });
   const page = await openApp(org.sm, '/board');
-  await expect(getCard(page, '101')).toBeInViewport({ ratio: 1 });
+  await expect(getTurnCard(page, '101')).toBeInViewport({ ratio: 1 });
 
   async function applyFilter(name) {
     await page.getByRole('button', { name: 'Filter and sort' }).click();
@@ -66,25 +64,25 @@ test('the board searches, filters and remembers its filters', async ({ org, open
   await applyFilter('Overdue');
   await expect(page.getByText('1 filter on')).toBeVisible();
   await page.reload();
-  await expect(getCard(page, '202')).toBeInViewport({ ratio: 1 });
-  await expect(getCard(page, '101')).toBeHidden();
+  await expect(getTurnCard(page, '202')).toBeInViewport({ ratio: 1 });
+  await expect(getTurnCard(page, '101')).toBeHidden();
 
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await applyFilter('Cancelled');
-  await expect(getCard(getColumn(page, 'Cancelled'), '303')).toBeVisible();
+  await expect(getTurnCard(getBoardColumn(page, 'Cancelled'), '303')).toBeVisible();
 
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByLabel('Unit number').fill('20');
-  await expect(getCard(page, '202')).toBeInViewport({ ratio: 1 });
-  await expect(getCard(page, '101')).toBeHidden();
+  await expect(getTurnCard(page, '202')).toBeInViewport({ ratio: 1 });
+  await expect(getTurnCard(page, '101')).toBeHidden();
 });
 
 test('the board and a queued note are there after a restart offline', async ({ org, openApp }) => {
   await org.createTurn({ unitNumber: '101', moveOutDate: addDays(org.today, 5) });
   await org.createTurn({ unitNumber: '202' });
   const page = await openApp(org.sm, '/board');
-  await getCard(page, '101').click();
+  await getTurnCard(page, '101').click();
   await page.getByText('Vacancy loss').waitFor();
   await setOffline(page, true);
   await page.getByRole('button', { name: 'Add note' }).click();
@@ -96,8 +94,8 @@ test('the board and a queued note are there after a restart offline', async ({ o
   await page.reload();
 
   await page.getByRole('tab', { name: 'Vacant 1' }).click();
-  await expect(getCard(page, '202')).toBeInViewport({ ratio: 1 });
-  await getCard(page, '101').click();
+  await expect(getTurnCard(page, '202')).toBeInViewport({ ratio: 1 });
+  await getTurnCard(page, '101').click();
   await page.getByRole('tab', { name: 'Activity' }).click();
   await expect(page.getByText('Keys are at the office')).toBeVisible();
 });

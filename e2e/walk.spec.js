@@ -1,10 +1,9 @@
 const { test, expect, setOffline } = require('./support/fixtures');
+const { getButton } = require('./support/locators');
 const { addPhotos, finishTask, pickPhotos } = require('./support/photos');
 const { createTapCounter } = require('./support/tapCounter');
 
 const ROOM_COUNT = 5;
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 async function startTask(user, turn, trade) {
   const { id } = turn.tasks.find((task) => task.trade === trade);

@@ -1,9 +1,9 @@
 const { addDays } = require('./support/api');
 const { test, expect, setOffline } = require('./support/fixtures');
+const { getButton } = require('./support/locators');
 const { createImage, pickPhotos } = require('./support/photos');
 const { createTapCounter } = require('./support/tapCounter');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const findTask = (turn, trade) => turn.tasks.find((task) => task.trade === trade);
 const getTask = (org, task) => org.sm.send('GET', `/tasks/${task.id}`);
 

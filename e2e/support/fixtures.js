@@ -53,6 +53,15 @@ async function signIn(page, email) {
   await codeField.fill(await findSignInCode(email));
 }
 
+/** Signs in through the screens as a new user, and creates Alder Living. */
+async function signUp(page, email) {
+  await signIn(page, email);
+  await page.getByRole('button', { name: 'Create an organization' }).click();
+  await page.getByLabel('Organization name').fill('Alder Living');
+  await page.getByLabel('Your name').fill('Priya Mehta');
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+}
+
 /** Passes the page's WebSockets through to the server, so that setOffline can close them. */
 async function routeWebSockets(page) {
   const network = { isOffline: false, sockets: [] };
@@ -79,4 +88,4 @@ async function setOffline(page, isOffline) {
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }
 
-module.exports = { test, expect, signIn, setOffline };
+module.exports = { test, expect, signIn, signUp, setOffline };

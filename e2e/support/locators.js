@@ -3,4 +3,12 @@ function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
-module.exports = { getButton };
+function getBoardColumn(page, stageName) {
+  return page.getByRole('group', { name: stageName, exact: true });
+}
+
+function getTurnCard(scope, unitNumber) {
+  return scope.getByRole('button', { name: `Unit ${unitNumber}` });
+}
+
+module.exports = { getBoardColumn, getButton, getTurnCard };
