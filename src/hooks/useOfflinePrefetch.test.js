@@ -34,20 +34,34 @@ it('opens a task that was never opened, with its punch items and walks', async (
   expect(screen.getByText('Re-caulk tub')).toBeOnTheScreen();
 });
 
-it('opens the board of a manager who never visited it', async () => {
+function restartOfflineWithBoard() {
   const stageTotals = OPEN_STAGES.map((stage) => ({
     stage,
     turn_count: stage === 'vacant' ? 1 : 0,
     vacancy_loss_cents: 0,
   }));
-  const user = await restartOffline('pm', {
+  return restartOffline('pm', {
     'GET /properties': createList([createProperty()]),
     'GET /turns': { ...createList([createTurn()]), stage_totals: stageTotals },
   });
+}
+
+it('opens the board of a manager who never visited it', async () => {
+  const user = await restartOfflineWithBoard();
 
   await user.press(await screen.findByText('Board'));
 
   expect(await screen.findByText('Unit 204')).toBeOnTheScreen();
+});
+
+it('starts the walk of a turn that the manager never opened', async () => {
+  const user = await restartOfflineWithBoard();
+  await user.press(await screen.findByText('Board'));
+  await user.press(await screen.findByText('Unit 204'));
+
+  await user.press(await screen.findByRole('button', { name: 'Walk unit' }));
+
+  expect(await screen.findByText('Move-out walk · 204')).toBeOnTheScreen();
 });
 
 it('opens My work of a manager who never visited it', async () => {

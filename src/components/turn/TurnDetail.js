@@ -22,6 +22,7 @@ import TurnActionSheet from './TurnActionSheet';
 import TurnAlerts from './TurnAlerts';
 import TurnSummary from './TurnSummary';
 import TurnTaskList from './TurnTaskList';
+import WalkUnitButton from './WalkUnitButton';
 
 /** The screen of a `turnQuery` that has data. */
 export default function TurnDetail({ turnQuery }) {
@@ -56,15 +57,6 @@ export default function TurnDetail({ turnQuery }) {
     return turnQuery.refetch();
   }
 
-  function startWalk() {
-    navigation.navigate('Walk', {
-      turnId: turn.id,
-      unitNumber: turn.unit_number,
-      floorPlan: turn.floor_plan,
-      propertyId: turn.property_id,
-    });
-  }
-
   return (
     <Screen
       title={title}
@@ -77,7 +69,7 @@ export default function TurnDetail({ turnQuery }) {
             label={t('turn.addNote')}
             onPress={() => openSheet('note')}
           />
-          <Button icon="camera" label={t('turn.walkUnit')} onPress={startWalk} />
+          <WalkUnitButton turn={turn} />
         </ButtonRow>
       }
     >

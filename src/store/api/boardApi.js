@@ -10,3 +10,12 @@ export const { useListTurnsInfiniteQuery } = baseApi.injectEndpoints({
     }),
   }),
 });
+
+/** Returns the card of the turn `turnId` from any loaded board, or undefined. */
+export function selectBoardTurn(state, turnId) {
+  return baseApi.util
+    .selectCachedArgsForQuery(state, 'listTurns')
+    .flatMap((params) => baseApi.endpoints.listTurns.select(params)(state).data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === turnId);
+}
