@@ -18,6 +18,8 @@ const createBrowserStandIns = () => ({
   secureStore: createBrowserSecureStore(),
   camera: createBrowserCamera(),
   photoFiles: createBrowserPhotoFiles(),
+  // The browser manages its own cache and downloads.
+  cacheFiles: { deleteAll: async () => {} },
   documentPicker: createBrowserDocumentPicker(),
   sharing: createBrowserSharing(),
   printing: createBrowserPrinting(),

@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
+import { prepareExportFile } from './cacheFiles';
 import { ApiError } from './httpClient';
 
 export function createDownloadError() {
@@ -8,7 +9,7 @@ export function createDownloadError() {
 
 /** Streams `url` into the cache directory and resolves with the File. A failure leaves no partial file. */
 export async function downloadToCache(url, headers, fileName) {
-  const file = new File(Paths.cache, fileName);
+  const file = prepareExportFile(fileName);
   try {
     return await File.downloadFileAsync(url, file, { headers, idempotent: true });
   } catch {

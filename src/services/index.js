@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createBilling } from './billing';
+import { createCacheFiles } from './cacheFiles';
 import { createCamera } from './camera';
 import { createCrashReports } from './crashReports';
 import { createDocumentPicker } from './documentPicker';
@@ -24,6 +25,7 @@ export function createServices({ apiUrl, sentryDsn }) {
     socket: createSocket(apiUrl),
     camera: createCamera(),
     photoFiles: createPhotoFiles(),
+    cacheFiles: createCacheFiles(),
     documentPicker: createDocumentPicker(),
     sharing: createSharing(),
     printing: createPrinting(),

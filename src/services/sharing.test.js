@@ -27,7 +27,7 @@ it('shares the file that it downloaded with the given headers', async () => {
     headers: { Authorization: 'Bearer token' },
     idempotent: true,
   });
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/Turns.csv', { mimeType: 'text/csv' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/Turns.csv', { mimeType: 'text/csv' });
 });
 
 it('neither shares nor keeps a partial download', async () => {

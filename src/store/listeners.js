@@ -45,11 +45,14 @@ async function updateCacheEntry({ meta }, { getState, extra: { cache } }) {
 }
 
 /** Signing out deletes everything that the server also has. Unsent mutations and drafts wait for their user. */
-async function loadUserStorage(_action, { getState, extra: { cache, mutationTable, queue } }) {
+async function loadUserStorage(_action, { getState, extra: { cache, mutationTable, queue, services } }) {
   const { userId } = selectSession(getState());
   const expiredUntil = Date.now() - (userId ? CACHE_RETENTION_MS : 0);
   const deletions = [cache.deleteEntriesUntil(expiredUntil), mutationTable.deleteMutationsSentUntil(expiredUntil)];
   queue.loadQueue(userId);
+  if (!userId) {
+    deletions.push(services.cacheFiles.deleteAll());
+  }
   await Promise.all(deletions);
 }
 

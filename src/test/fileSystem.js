@@ -3,15 +3,33 @@ export const contentsByUri = new Map();
 
 export const Paths = { document: 'file:///documents', cache: { uri: 'file:///cache' } };
 
+const joinSegments = (segments) => segments.map((segment) => segment.uri ?? segment).join('/');
+
 export class Directory {
+  constructor(...segments) {
+    this.uri = joinSegments(segments);
+  }
+
+  get exists() {
+    return this.list().length > 0;
+  }
+
   create() {}
+
+  list() {
+    return [...contentsByUri.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  }
+
+  delete() {
+    this.list().forEach((file) => file.delete());
+  }
 }
 
 export class File {
   static downloadFileAsync = jest.fn();
 
   constructor(...segments) {
-    this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+    this.uri = joinSegments(segments);
   }
 
   get exists() {

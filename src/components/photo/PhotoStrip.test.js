@@ -6,6 +6,7 @@ import { useOwnerPhotos } from '../../hooks/useOwnerPhotos';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { createPhotoMutation } from '../../offline/mutationTypes/photo';
 import { enqueueMutations } from '../../store/slices/queueSlice';
+import { findButton } from '../../test/queries';
 import { createTestPhone, renderAndRestore } from '../../test/render';
 import { createPickedImage } from '../../test/services/camera';
 import { createErrorResponse } from '../../test/testServer';
@@ -49,8 +50,6 @@ async function startApp() {
     },
   };
 }
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 it('uploads a photo with its owner and time, and then deletes its file', async () => {
   const { services, pressButton, listUploadedValues } = await startApp();

@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import { writeDraft } from '../../store/drafts';
 import { enqueueMutations } from '../../store/slices/queueSlice';
 import { createAccount, createTokens } from '../../test/factories';
+import { findButton } from '../../test/queries';
 import { renderScreen } from '../../test/render';
 import { createSubscription } from '../../test/teamFactories';
 import { createErrorResponse, createList, createResponse } from '../../test/testServer';
@@ -35,8 +36,6 @@ async function renderAccount({ responses, ...options } = {}) {
   await screen.findByText('Birch Homes');
   return { ...rendered, store: captureStore.mock.lastCall[0] };
 }
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 it('saves the phone number', async () => {
   const { user, server } = await renderAccount({ responses: { 'PATCH /me': createAccount() } });
@@ -94,6 +93,14 @@ it('warns before signing out with an unsent change', async () => {
 
   expect(await screen.findByText('1 change is not sent yet')).toBeOnTheScreen();
   expect(await findButton('Sign out anyway')).toBeEnabled();
+});
+
+it('deletes viewed photos and shared files on sign-out', async () => {
+  const { user, services } = await renderAccount();
+
+  await user.press(await findButton('Sign out'));
+
+  await waitFor(() => expect(services.cacheFiles.deleteAll).toHaveBeenCalledTimes(1));
 });
 
 it('deletes the account with its successor and its closure', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBilling } from '../../services/billing';
+import { findButton } from '../../test/queries';
 import { renderScreen } from '../../test/render';
 import { createTestBilling } from '../../test/services/billing';
 import { createSubscription } from '../../test/teamFactories';
@@ -14,8 +15,6 @@ function renderSubscription({ responses, ...options } = {}) {
     ...options,
   });
 }
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 afterEach(() => jest.useRealTimers());
 

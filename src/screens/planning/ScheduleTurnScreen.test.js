@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, createProperty, createUnit } from '../../test/factories';
 import { createTemplate, createTurnPlan, findRequestBody, pressButtons, reconnectForm } from '../../test/planning';
+import { findButton } from '../../test/queries';
 import { renderScreen } from '../../test/render';
 import { createErrorResponse, createList } from '../../test/testServer';
 import ScheduleTurnScreen from './ScheduleTurnScreen';
@@ -32,7 +33,6 @@ function renderForm(responses, params = { propertyId: 'property-1', unitId: 'uni
   return renderScreen(ScheduleTurnScreen, { params, responses: { ...RESPONSES, ...responses } });
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findSavedTurns = async (server) => (await findRequestBody(server, SAVE_ROUTE)).turns;
 
 describe('units', () => {

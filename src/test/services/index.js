@@ -26,6 +26,7 @@ export function createTestServices(server) {
     socket: createTestSocket(),
     camera: createTestCamera(),
     photoFiles: createTestPhotoFiles(),
+    cacheFiles: { deleteAll: jest.fn() },
     documentPicker: createTestDocumentPicker(),
     sharing: createTestSharing(),
     printing: createTestPrinting(),
