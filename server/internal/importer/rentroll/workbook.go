@@ -27,7 +27,11 @@ type workbook struct {
 }
 
 func readWorkbook(content []byte, chosenColumns Columns) (report Report, err error) {
-	if err := checkUnzippedSize(content); err != nil {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return Report{}, errUnreadableFile
+	}
+	if err := checkUnzippedSize(archive); err != nil {
 		return Report{}, err
 	}
 	// With equal limits, excelize writes no sheet, and so no resident's name, to a temporary file.
@@ -37,6 +41,9 @@ func readWorkbook(content []byte, chosenColumns Columns) (report Report, err err
 		return Report{}, errUnreadableFile
 	}
 	defer func() { err = errors.Join(err, file.Close()) }()
+	if err := checkRowExpansion(archive, file.CharsetReader); err != nil {
+		return Report{}, err
+	}
 
 	sheets := (&workbook{file: file}).listVisibleSheets()
 	properties, err := file.GetWorkbookProps()
@@ -47,11 +54,7 @@ func readWorkbook(content []byte, chosenColumns Columns) (report Report, err err
 }
 
 // checkUnzippedSize can trust the declared sizes, because archive/zip refuses to read past them.
-func checkUnzippedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return errUnreadableFile
-	}
+func checkUnzippedSize(archive *zip.Reader) error {
 	remainingBytes := uint64(maxUnzippedBytes)
 	for _, part := range archive.File {
 		isWorksheet := strings.HasPrefix(part.Name, "xl/worksheets/")
