@@ -2,6 +2,7 @@ package export
 
 import (
 	"fmt"
+	"regexp"
 	"strings"
 	"time"
 	"unicode"
@@ -22,6 +23,19 @@ func escapeFormula(cell string) string {
 		return "'" + cell
 	}
 	return cell
+}
+
+// reformattedNumberPattern matches what a spreadsheet would show as another number, a date or a time:
+// 0101, 1.10, 2E1, twelve digits or more, 3-12, 3-12-0010, 3-2010 and 2010-3.
+var reformattedNumberPattern = regexp.MustCompile(
+	`^(0\d+|\d+\.\d*0|\d+[eE]\d+|\d{12,}|(\d{1,2}|\d{4})([-/:]\d{1,2})([-/:]\d{1,4})?|\d{1,2}[-/]\d{4})$`)
+
+// escapeUnitNumber makes a spreadsheet keep number as text. An import removes the apostrophe.
+func escapeUnitNumber(number string) string {
+	if reformattedNumberPattern.MatchString(number) {
+		return "'" + number
+	}
+	return number
 }
 
 func formatDollars(cents int64) string {

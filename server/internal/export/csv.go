@@ -74,6 +74,9 @@ func (h Handler) writeTable(ctx context.Context, output io.Writer, content table
 		}
 		for _, record := range records {
 			for columnIndex, cell := range record {
+				if content.columns[columnIndex] == "unit" {
+					cell = escapeUnitNumber(cell)
+				}
 				record[columnIndex] = escapeFormula(cell)
 			}
 		}
