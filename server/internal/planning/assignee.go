@@ -47,7 +47,7 @@ func (h Handler) SetDefaultAssignees(ctx context.Context, request api.SetDefault
 			return fmt.Errorf("delete default assignees of property %s: %w", request.ID, err)
 		}
 		for trade, assigneeID := range request.Body.AssigneeIDs {
-			if !slices.Contains(trades, trade) || !canAssign(memberships, assigneeID, trade) {
+			if !slices.Contains(trades, trade) || !canAssign(memberships, assigneeID, request.ID, trade) {
 				return errDefaultAssigneeIneligible.WithField("assignee_ids." + string(trade))
 			}
 			params := db.InsertDefaultAssigneeParams{PropertyID: request.ID, Trade: trade, AssigneeID: assigneeID}
@@ -65,7 +65,7 @@ func resolveDefaultAssignees(
 ) api.DefaultAssignees {
 	assignees := api.DefaultAssignees{AssigneeIDs: api.AssigneeIDsByTrade{}, FallbackAssigneeIDs: api.AssigneeIDsByTrade{}}
 	for _, saved := range savedDefaults {
-		if canAssign(memberships, saved.AssigneeID, saved.Trade) {
+		if canAssign(memberships, saved.AssigneeID, propertyID, saved.Trade) {
 			assignees.AssigneeIDs[saved.Trade] = saved.AssigneeID
 		}
 	}
@@ -77,9 +77,10 @@ func resolveDefaultAssignees(
 	return assignees
 }
 
-func canAssign(memberships []db.Membership, userID uuid.UUID, trade domain.Trade) bool {
+func canAssign(memberships []db.Membership, userID, propertyID uuid.UUID, trade domain.Trade) bool {
 	return slices.ContainsFunc(memberships, func(membership db.Membership) bool {
-		return membership.UserID == userID && (membership.Role != domain.RoleVendor || slices.Contains(membership.Trades, trade))
+		return membership.UserID == userID && membership.CanWorkAt(propertyID) &&
+			(membership.Role != domain.RoleVendor || slices.Contains(membership.Trades, trade))
 	})
 }
 

@@ -104,3 +104,14 @@ func TestDefaultAssigneesRequireManagerOfProperty(t *testing.T) {
 	org.SM.Send(http.MethodPut, path, apitest.Body{"assignee_ids": apitest.Body{}}).RequireError(http.StatusNotFound, "not_found")
 	org.Tech.Send(http.MethodGet, path, nil).RequireError(http.StatusForbidden, "forbidden")
 }
+
+func TestPlanIgnoresDefaultManagerWhoLostTheProperty(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	inspector := org.AddMember("Sam Reed", domain.RoleSM)
+	setDefaultAssignee(org, domain.TradeInspection, inspector.UserID).RequireSuccess()
+
+	org.PM.UpdateMember(inspector, apitest.Body{"property_ids": []string{}}).RequireSuccess()
+
+	assert.Equal(t, &org.SM.UserID, planTurns(org, 0, nil).Tasks[inspectionIndex].AssigneeID)
+}

@@ -42,29 +42,31 @@ func saveMembership(ctx context.Context, tx *db.Tx, current, updated db.Membersh
 
 	currentGrant, updatedGrant := getMembershipGrant(current), getMembershipGrant(updated)
 	losesAccess := !updated.Active || !updatedGrant.includes(currentGrant)
-	if losesAccess || !currentGrant.includes(updatedGrant) {
-		tx.PublishAfterCommit(db.Event{Name: db.EventAccessChanged, UserIDs: []uuid.UUID{updated.UserID}})
+	if !losesAccess && currentGrant.includes(updatedGrant) {
+		return nil
 	}
+	tx.PublishAfterCommit(db.Event{Name: db.EventAccessChanged, UserIDs: []uuid.UUID{updated.UserID}})
 	if losesAccess {
 		if err := tx.RevokeInvitesOfUser(ctx, updated.UserID); err != nil {
 			return fmt.Errorf("revoke invites of user %s: %w", updated.UserID, err)
 		}
 	}
-	if updated.Active {
+	if updated.Active && !updated.Role.IsManager() {
 		return nil
 	}
-	return unassignTasks(ctx, tx, updated.UserID)
+	return unassignTasks(ctx, tx, updated)
 }
 
-// unassignTasks lists the turns after the membership is locked, so it includes a concurrent assignment.
-func unassignTasks(ctx context.Context, tx *db.Tx, userID uuid.UUID) error {
-	turnIDs, err := tx.LockTurnsOfAssignee(ctx, userID)
+// unassignTasks unassigns the unfinished tasks on which member can no longer act. It lists the turns
+// after the membership is locked, so it includes a concurrent assignment.
+func unassignTasks(ctx context.Context, tx *db.Tx, member db.Membership) error {
+	turnIDs, err := tx.LockTurnsOfAssignee(ctx, member.UserID)
 	if err != nil {
-		return fmt.Errorf("list turns of user %s: %w", userID, err)
+		return fmt.Errorf("list turns of user %s: %w", member.UserID, err)
 	}
 	for _, turnID := range turnIDs {
 		err := turnchange.Apply(ctx, tx, turnID, func(change *turnchange.Change) (turnchange.Entry, error) {
-			return unassignTurnTasks(ctx, change, userID)
+			return unassignTurnTasks(ctx, change, member)
 		})
 		if err != nil {
 			return err
@@ -73,7 +75,14 @@ func unassignTasks(ctx context.Context, tx *db.Tx, userID uuid.UUID) error {
 	return nil
 }
 
-func unassignTurnTasks(ctx context.Context, change *turnchange.Change, userID uuid.UUID) (turnchange.Entry, error) {
+func unassignTurnTasks(ctx context.Context, change *turnchange.Change, member db.Membership) (turnchange.Entry, error) {
+	if member.CanWorkAt(change.Turn.PropertyID) {
+		return turnchange.Entry{}, nil
+	}
+	userID, code := member.UserID, "assignee_deactivated"
+	if member.Active {
+		code = "assignee_lost_property"
+	}
 	var entry turnchange.Entry
 	for _, task := range change.ListUnfinishedTasks() {
 		if !optional.Equal(task.AssigneeID, &userID) {
@@ -82,7 +91,7 @@ func unassignTurnTasks(ctx context.Context, change *turnchange.Change, userID uu
 		if err := change.AssignTask(ctx, task, nil); err != nil {
 			return turnchange.Entry{}, err
 		}
-		entry = turnchange.Entry{Kind: domain.AuditScheduleEdit, Code: "assignee_deactivated", Params: domain.Params{"assignee_id": userID}}
+		entry = turnchange.Entry{Kind: domain.AuditScheduleEdit, Code: code, Params: domain.Params{"assignee_id": userID}}
 	}
 	return entry, nil
 }

@@ -128,3 +128,24 @@ func TestMemberTasksAtUnmanagedPropertiesAreOnlyCounted(t *testing.T) {
 	assert.Equal(t, "Maple Court", list.Items[0].PropertyName)
 	assert.Equal(t, 2, list.TotalCount)
 }
+
+func TestManagerWhoLosesAPropertyLosesItsTasks(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	turn := org.CreateTurn("2027-01-11")
+
+	org.PM.UpdateMember(org.SM, apitest.Body{"property_ids": []string{}}).RequireSuccess()
+
+	assert.Nil(t, turn.GetTask(domain.TradeInspection).AssigneeID)
+	assert.Equal(t, "assignee_lost_property", turn.ListAuditEntries()[0].Code)
+}
+
+func TestPromotedTechnicianKeepsTasksAtManagedProperties(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	turn := org.CreateTurn("2027-01-11")
+
+	org.PM.UpdateMember(org.Tech, apitest.Body{"role": "sm"}).RequireSuccess()
+
+	assert.Equal(t, &org.Tech.UserID, turn.GetTask(domain.TradeMaintenance).AssigneeID)
+}
