@@ -21,6 +21,7 @@ var (
 	ErrTaskUpdated      = apperror.New(apperror.Conflict, "task_updated", "Change not applied — task was updated.")
 	errAssigneeInactive = apperror.NewInvalidField("assignee_id", "assignee_inactive", "Choose an active team member.")
 	errVendorTrade      = apperror.NewInvalidField("assignee_id", "vendor_trade_mismatch", "This vendor does not do that trade.")
+	errAssigneeProperty = apperror.NewInvalidField("assignee_id", "assignee_lacks_property", "This manager does not have this property.")
 	errTooManyTasks     = apperror.New(apperror.Invalid, "too_many_tasks", "A turn can have up to 100 tasks.")
 )
 
@@ -89,6 +90,8 @@ func (c *Change) AssignTask(ctx context.Context, task *db.Task, assigneeID *uuid
 			return err
 		case membership == nil:
 			return errAssigneeInactive
+		case !membership.CanWorkAt(c.Turn.PropertyID):
+			return errAssigneeProperty
 		case membership.Role == domain.RoleVendor && !slices.Contains(membership.Trades, task.Trade):
 			return errVendorTrade
 		}
@@ -133,7 +136,7 @@ func (c *Change) RestoreWithdrawnTasks(ctx context.Context, stage domain.Stage) 
 }
 
 // returnToAssignee notifies the assignee of a task that is unfinished again. While the task was
-// inactive, the turn's dates may have moved and the assignee may have been deactivated.
+// inactive, the turn's dates may have moved and the assignee may have lost their access.
 func (c *Change) returnToAssignee(ctx context.Context, task *db.Task) error {
 	task.DueDate = domain.MaxDate(task.DueDate, c.Turn.MoveOutDate)
 	if task.DueDate.After(c.Turn.Deadline) {
@@ -146,7 +149,7 @@ func (c *Change) returnToAssignee(ctx context.Context, task *db.Task) error {
 	if err != nil {
 		return err
 	}
-	if membership == nil {
+	if membership == nil || !membership.CanWorkAt(c.Turn.PropertyID) {
 		task.AssigneeID, task.Status = nil, domain.StatusAssigned
 	}
 	c.NotifyAssignee(domain.EventTaskReopened, task, nil)
