@@ -29,6 +29,7 @@ CREATE TABLE units (
     FOREIGN KEY (org_id, property_id) REFERENCES properties (org_id, id)
 );
 CREATE UNIQUE INDEX units_unique_number ON units (property_id, lower(number)) WHERE deleted_at IS NULL;
+CREATE INDEX units_active ON units (property_id, org_id) WHERE deleted_at IS NULL AND NOT archived;
 
 -- The names under which imported files listed a property, so that the next import finds it again.
 CREATE TABLE property_aliases (

@@ -90,7 +90,7 @@ CREATE TABLE task_assignments (
 );
 CREATE INDEX task_assignments_turn_id ON task_assignments (turn_id);
 CREATE INDEX task_assignments_task_id ON task_assignments (task_id);
-CREATE INDEX task_assignments_ended_at ON task_assignments (org_id, ended_at);
+CREATE INDEX task_assignments_ended_at ON task_assignments (org_id, property_id, ended_at);
 
 -- Only the system role writes turns and their children, after the change is authorized as the caller.
 GRANT SELECT, INSERT, UPDATE ON turns, tasks, task_assignments TO turnstead_system;
@@ -101,9 +101,9 @@ CALL enable_property_policies('task_assignments');
 
 GRANT SELECT ON tasks, task_assignments TO turnstead_worker;
 CREATE POLICY worker_access ON tasks TO turnstead_worker
-    USING (org_id = get_org_id() AND assignee_id = get_user_id());
+    USING (org_id = (SELECT get_org_id()) AND assignee_id = (SELECT get_user_id()));
 CREATE POLICY worker_access ON task_assignments TO turnstead_worker
-    USING (org_id = get_org_id() AND assignee_id = get_user_id());
+    USING (org_id = (SELECT get_org_id()) AND assignee_id = (SELECT get_user_id()));
 
 GRANT SELECT (id, org_id, property_id, stage, move_out_date, move_out_reached) ON turns TO turnstead_jobs;
 CREATE POLICY jobs_access ON turns FOR SELECT TO turnstead_jobs USING (true);
@@ -130,7 +130,8 @@ SELECT
     (turns.market_rent_cents::bigint * 12 * days.to_lease / 365)::bigint AS projected_loss_cents
 FROM turns
 JOIN properties ON properties.id = turns.property_id
-CROSS JOIN LATERAL (SELECT get_local_date((SELECT get_current_time()), properties.time_zone) AS today) AS local
+-- Without OFFSET 0, PostgreSQL would repeat the time zone conversion for each use of today in each row.
+CROSS JOIN LATERAL (SELECT get_local_date((SELECT get_current_time()), properties.time_zone) AS today OFFSET 0) AS local
 CROSS JOIN LATERAL (
     SELECT
         greatest(0, least(turns.lease_date, turns.cancelled_date, local.today) - turns.move_out_date) AS vacant,
@@ -158,7 +159,7 @@ SELECT
     properties.entry_instructions,
     properties.contact_phone,
     properties.time_zone,
-    get_local_date(get_current_time(), properties.time_zone)::date AS today,
+    get_local_date((SELECT get_current_time()), properties.time_zone)::date AS today,
     (NOT EXISTS (
         SELECT FROM tasks AS predecessors
         WHERE predecessors.turn_id = tasks.turn_id
@@ -186,7 +187,7 @@ WHERE units.deleted_at IS NULL;
 CREATE VIEW property_details WITH (security_invoker) AS
 SELECT
     properties.*,
-    get_local_date(get_current_time(), properties.time_zone)::date AS today,
+    get_local_date((SELECT get_current_time()), properties.time_zone)::date AS today,
     (SELECT count(*) FROM units
      WHERE units.property_id = properties.id AND units.deleted_at IS NULL AND NOT units.archived)::integer AS unit_count,
     (SELECT count(*) FROM turns

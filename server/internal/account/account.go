@@ -20,7 +20,7 @@ type Handler struct {
 // GetAccount implements GET /me.
 func (h Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) (api.GetAccountResponseObject, error) {
 	var account api.Account
-	err := h.Pool.RunAsUser(ctx, func(tx *db.Tx, _ db.Session) (err error) {
+	err := h.Pool.ReadAsUser(ctx, func(tx *db.Tx, _ db.Session) (err error) {
 		account, err = loadAccount(ctx, tx)
 		return err
 	})
@@ -43,7 +43,7 @@ func (h Handler) UpdateAccount(ctx context.Context, request api.UpdateAccountReq
 // ListOwnMemberships implements GET /me/memberships.
 func (h Handler) ListOwnMemberships(ctx context.Context, _ api.ListOwnMembershipsRequestObject) (api.ListOwnMembershipsResponseObject, error) {
 	var rows []db.ListMembershipSummariesRow
-	err := h.Pool.RunAsUser(ctx, func(tx *db.Tx, session db.Session) (err error) {
+	err := h.Pool.ReadAsUser(ctx, func(tx *db.Tx, session db.Session) (err error) {
 		rows, err = tx.ListMembershipSummaries(ctx, session.UserID)
 		return err
 	})

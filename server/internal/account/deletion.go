@@ -15,7 +15,7 @@ import (
 // ListSuccessions implements GET /me/successions.
 func (h Handler) ListSuccessions(ctx context.Context, _ api.ListSuccessionsRequestObject) (api.ListSuccessionsResponseObject, error) {
 	var successions []api.Succession
-	err := h.Pool.RunAsUser(ctx, func(tx *db.Tx, session db.Session) (err error) {
+	err := h.Pool.ReadAsUser(ctx, func(tx *db.Tx, session db.Session) (err error) {
 		successions, err = loadSuccessions(ctx, tx, session.UserID)
 		return err
 	})

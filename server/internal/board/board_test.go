@@ -2,6 +2,7 @@ package board_test
 
 import (
 	"net/http"
+	"runtime"
 	"strings"
 	"testing"
 
@@ -202,4 +203,14 @@ func TestInvalidParametersAreRefused(t *testing.T) {
 	} {
 		assert.Equal(t, http.StatusBadRequest, org.SM.Send(http.MethodGet, "/turns?"+query, nil).Status, "query %q", query)
 	}
+}
+
+func TestFailedBoardRequestsReleaseTheirSlots(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	for range runtime.GOMAXPROCS(0) + 1 {
+		org.Tech.Send(http.MethodGet, "/turns", nil).RequireError(http.StatusForbidden, "forbidden")
+	}
+
+	org.PM.Send(http.MethodGet, "/turns", nil).RequireSuccess()
 }

@@ -6,8 +6,7 @@ import (
 	"turnstead/internal/domain"
 )
 
-func convertTurn(row db.ListBoardTurnsRow) api.BoardTurn {
-	tasks, taskStates := convertTasks(row)
+func convertTurn(row db.ListBoardTurnsRow, tasks []db.ListBoardTasksRow) api.BoardTurn {
 	turn := api.BoardTurn{
 		ID:               row.ID,
 		PropertyID:       row.PropertyID,
@@ -29,23 +28,20 @@ func convertTurn(row db.ListBoardTurnsRow) api.BoardTurn {
 		Blocked:          row.BlockedAt != nil,
 		BlockerCategory:  row.BlockerCategory,
 		BlockerReason:    row.BlockerReason,
-		Tasks:            tasks,
+		Tasks:            db.ConvertRows(tasks, convertTask),
 	}
 	if row.Stage.Before(domain.StageReady) {
 		calendar := domain.Calendar{WorkingDays: row.WorkingDays, NonWorkingDates: row.NonWorkingDates}
-		readyDate := domain.CalculateForecast(calendar, row.Today, taskStates).ReadyDate
+		readyDate := domain.CalculateForecast(calendar, row.Today, db.ConvertRows(tasks, convertTaskState)).ReadyDate
 		turn.ForecastReadyDate, turn.Risk = &readyDate, new(domain.AssessRisk(readyDate, row.Deadline, row.LeaseDate))
 	}
 	return turn
 }
 
-func convertTasks(row db.ListBoardTurnsRow) ([]api.BoardTask, []domain.TaskState) {
-	tasks := make([]api.BoardTask, len(row.TaskTrades))
-	taskStates := make([]domain.TaskState, len(row.TaskTrades))
-	for index := range row.TaskTrades {
-		trade, status := domain.Trade(row.TaskTrades[index]), domain.TaskStatus(row.TaskStatuses[index])
-		tasks[index] = api.BoardTask{Trade: trade, Status: status, HasAssignee: row.TaskHasAssignees[index]}
-		taskStates[index] = domain.TaskState{Trade: trade, Status: status, DueDate: row.TaskDueDates[index]}
-	}
-	return tasks, taskStates
+func convertTask(task db.ListBoardTasksRow) api.BoardTask {
+	return api.BoardTask{Trade: task.Trade, Status: task.Status, HasAssignee: task.HasAssignee}
+}
+
+func convertTaskState(task db.ListBoardTasksRow) domain.TaskState {
+	return domain.TaskState{Trade: task.Trade, Status: task.Status, DueDate: task.DueDate}
 }

@@ -34,6 +34,16 @@ func (a Actor) ManagesAllProperties() bool {
 	return a.Role == domain.RolePM && len(a.PropertyIDs) == 0
 }
 
+// GetPropertyFilter returns the properties to which a manager's list narrows its query: propertyID, or
+// else the manager's own. It is empty for all properties. Row-level security enforces access either way,
+// but its condition cannot use an index.
+func (a Actor) GetPropertyFilter(propertyID *uuid.UUID) []uuid.UUID {
+	if propertyID != nil {
+		return []uuid.UUID{*propertyID}
+	}
+	return a.PropertyIDs
+}
+
 // Permission says who may run an operation. Row-level security then limits the rows that it reaches.
 type Permission struct {
 	roles            []domain.Role

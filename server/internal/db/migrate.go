@@ -1,13 +1,14 @@
 package db
 
 import (
-	"database/sql"
 	"errors"
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 
 	"turnstead/migrations"
 )
@@ -19,10 +20,12 @@ func Migrate(databaseURL string) (err error) {
 	if err != nil {
 		return fmt.Errorf("read embedded migrations: %w", err)
 	}
-	connection, err := sql.Open("pgx/v5", databaseURL)
+	// Only the pool's parser removes the pool_* parameters, which PostgreSQL would refuse.
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	connection := stdlib.OpenDB(*poolConfig.ConnConfig)
 	driver, err := migratepgx.WithInstance(connection, &migratepgx.Config{})
 	if err != nil {
 		return errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), connection.Close())

@@ -29,8 +29,22 @@ type Tx struct {
 	// Now is the start of the transaction, with PostgreSQL's microsecond precision.
 	Now time.Time
 
-	databaseRole string
-	events       []Event
+	databaseRole     string
+	events           []Event
+	usesGenericPlans bool
+}
+
+// UseGenericPlans makes the rest of the transaction reuse one index-based plan per statement. It suits
+// statements that find a few rows by key, which take longer to plan than to run, and not optional filters.
+func (tx *Tx) UseGenericPlans(ctx context.Context) error {
+	if tx.usesGenericPlans {
+		return nil
+	}
+	tx.usesGenericPlans = true
+	if err := tx.SetGenericPlanMode(ctx); err != nil {
+		return fmt.Errorf("set generic plan mode: %w", err)
+	}
+	return nil
 }
 
 // AsSystem runs operation under the system role and then restores the previous role. The caller
@@ -59,15 +73,26 @@ func (p *Pool) RunAsAuth(ctx context.Context, operation func(*Tx) error) error {
 	return p.runAsRole(ctx, roleAuth, nil, operation)
 }
 
-// RunAsUser is RunAsAuth for a signed-in caller, with or without a membership. It checks the session first.
+// RunAsUser is RunAsAuth for a signed-in caller, with or without a membership. It locks the session first.
 func (p *Pool) RunAsUser(ctx context.Context, operation func(*Tx, Session) error) error {
+	return p.runInSession(ctx, (*Queries).LockSession, operation)
+}
+
+// ReadAsUser is RunAsUser for an operation that writes nothing, so it checks the session without a lock.
+func (p *Pool) ReadAsUser(ctx context.Context, operation func(*Tx, Session) error) error {
+	return p.runInSession(ctx, (*Queries).GetSession, operation)
+}
+
+type sessionQuery func(queries *Queries, ctx context.Context, sessionID uuid.UUID) (Session, error)
+
+func (p *Pool) runInSession(ctx context.Context, loadSession sessionQuery, operation func(*Tx, Session) error) error {
 	return p.RunAsAuth(ctx, func(tx *Tx) error {
-		session, err := tx.LockSession(ctx, GetCaller(ctx).SessionID)
+		session, err := loadSession(tx.Queries, ctx, GetCaller(ctx).SessionID)
 		if IsNotFound(err) {
 			return apperror.ErrUnauthenticated
 		}
 		if err != nil {
-			return fmt.Errorf("lock session: %w", err)
+			return fmt.Errorf("load session: %w", err)
 		}
 		return operation(tx, session)
 	})

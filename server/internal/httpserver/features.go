@@ -74,7 +74,7 @@ func newFeatureHandlers(d Dependencies) featureHandlers {
 		auditHandler:        audit.Handler{Pool: d.Pool},
 		authHandler:         auth.Handler{Pool: d.Pool, TokenIssuer: d.TokenIssuer, MailSender: d.MailSender, MailCatalog: d.MailCatalog},
 		billingHandler:      billing.Handler{Pool: d.Pool, ReceiptVerifier: d.ReceiptVerifier, SupportEmail: d.Settings.SupportEmail},
-		boardHandler:        board.Handler{Pool: d.Pool},
+		boardHandler:        board.NewHandler(d.Pool),
 		exportHandler:       export.NewHandler(d.Pool, d.PhotoStorage),
 		healthHandler:       health.Handler{Pool: d.Pool},
 		importerHandler:     importer.NewHandler(d.Pool),

@@ -63,7 +63,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		ResponseErrorHandlerFunc: writeError,
 	})
 	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{
-		BaseRouter:       router.With(compressResponse),
+		BaseRouter:       router.With(addETag, compressResponse),
 		Middlewares:      []api.MiddlewareFunc{guard.wrapHandler},
 		ErrorHandlerFunc: writeInvalidRequest,
 	})

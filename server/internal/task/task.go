@@ -28,6 +28,9 @@ type Handler struct {
 // ListTasks implements GET /tasks.
 func (h Handler) ListTasks(ctx context.Context, _ api.ListTasksRequestObject) (api.ListTasksResponseObject, error) {
 	tasks, err := db.Read(ctx, h.Pool, db.Members, func(tx *db.Tx) ([]api.Task, error) {
+		if err := tx.UseGenericPlans(ctx); err != nil {
+			return nil, err
+		}
 		rows, err := tx.ListOwnTasks(ctx, db.ListOwnTasksParams{
 			UserID: tx.Actor.UserID, FinishedAfter: tx.Now.Add(-finishedTaskRetention),
 		})
@@ -49,6 +52,9 @@ func (h Handler) GetTask(ctx context.Context, request api.GetTaskRequestObject) 
 
 // Load returns a task that the actor may see, with its punch items, photos and notes.
 func Load(ctx context.Context, tx *db.Tx, taskID uuid.UUID) (api.Task, error) {
+	if err := tx.UseGenericPlans(ctx); err != nil {
+		return api.Task{}, err
+	}
 	row, err := tx.GetTaskDetail(ctx, taskID)
 	if err != nil {
 		return api.Task{}, fmt.Errorf("get task %s: %w", taskID, err)

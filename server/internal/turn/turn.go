@@ -39,6 +39,9 @@ func (h Handler) changeTurn(ctx context.Context, turnID uuid.UUID, action turnch
 
 // Load returns a turn that the acting manager may see, with its tasks, punch items and forecast.
 func Load(ctx context.Context, tx *db.Tx, turnID uuid.UUID) (api.Turn, error) {
+	if err := tx.UseGenericPlans(ctx); err != nil {
+		return api.Turn{}, err
+	}
 	row, err := tx.GetTurnDetail(ctx, turnID)
 	if err != nil {
 		return api.Turn{}, fmt.Errorf("get turn %s: %w", turnID, err)

@@ -59,6 +59,9 @@ type Change struct {
 
 // Apply runs action on the turn. The caller must have authorized access to turnID.
 func Apply(ctx context.Context, tx *db.Tx, turnID uuid.UUID, action Action) error {
+	if err := tx.UseGenericPlans(ctx); err != nil {
+		return err
+	}
 	return tx.AsSystem(ctx, func() error {
 		change, err := lockTurn(ctx, tx, turnID)
 		if err != nil {
@@ -80,6 +83,9 @@ func Apply(ctx context.Context, tx *db.Tx, turnID uuid.UUID, action Action) erro
 
 // ApplyAsManager is Apply after a check that the acting manager can see the turn.
 func ApplyAsManager(ctx context.Context, tx *db.Tx, turnID uuid.UUID, action Action) error {
+	if err := tx.UseGenericPlans(ctx); err != nil {
+		return err
+	}
 	if _, err := tx.GetVisibleTurnID(ctx, turnID); err != nil {
 		return fmt.Errorf("get turn %s: %w", turnID, err)
 	}
@@ -88,6 +94,9 @@ func ApplyAsManager(ctx context.Context, tx *db.Tx, turnID uuid.UUID, action Act
 
 // ApplyToTask is Apply on the turn of a task, for a manager who can see it or for its current assignee.
 func ApplyToTask(ctx context.Context, tx *db.Tx, taskID uuid.UUID, action func(*Change, *db.Task) (Entry, error)) error {
+	if err := tx.UseGenericPlans(ctx); err != nil {
+		return err
+	}
 	turnID, err := tx.GetTaskTurnID(ctx, taskID)
 	if err != nil {
 		return fmt.Errorf("get turn of task %s: %w", taskID, err)

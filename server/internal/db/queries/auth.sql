@@ -14,6 +14,9 @@ INSERT INTO users (email, language) VALUES (@email::text, coalesce(sqlc.narg(lan
 ON CONFLICT (email) DO UPDATE SET language = coalesce(sqlc.narg(language)::text, users.language)
 RETURNING id;
 
+-- name: GetSession :one
+SELECT * FROM sessions WHERE id = @id;
+
 -- name: LockSession :one
 -- The lock keeps a concurrent sign-out from being undone by SaveSession.
 SELECT * FROM sessions WHERE id = @id FOR UPDATE;

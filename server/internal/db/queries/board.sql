@@ -6,7 +6,8 @@ WITH matches AS (
         turn_metrics.id, turn_metrics.property_id, property_name, today, working_days, non_working_dates, unit_id, stage,
         move_out_date, deadline, lease_date, cancelled_date, days_since_move_out, days_vacant, days_to_ready,
         days_overdue, vacancy_loss_cents, blocked_at, blocker_category, blocker_reason,
-        (units.number COLLATE "C")::text AS unit_number, units.floor_plan,
+        (units.number COLLATE "C")::text AS unit_number, length(units.number)::integer AS unit_number_length,
+        units.floor_plan,
         CASE @sort::text
             WHEN 'deadline' THEN turn_metrics.deadline - DATE '2000-01-01'
             WHEN 'lease_date' THEN coalesce(turn_metrics.lease_date, DATE '9999-12-31') - DATE '2000-01-01'
@@ -16,7 +17,7 @@ WITH matches AS (
     FROM turn_metrics
     JOIN units ON units.id = turn_metrics.unit_id
     WHERE turn_metrics.stage = ANY (@stages::text[])
-        AND (sqlc.narg(property_id)::uuid IS NULL OR turn_metrics.property_id = sqlc.narg(property_id))
+        AND (cardinality(@property_ids::uuid[]) = 0 OR turn_metrics.property_id = ANY (@property_ids::uuid[]))
         AND (sqlc.narg(unit_id)::uuid IS NULL OR turn_metrics.unit_id = sqlc.narg(unit_id))
         AND (@search::text = '' OR strpos(lower(units.number), lower(@search)) > 0)
         AND (NOT @overdue::boolean OR turn_metrics.days_overdue > 0)
@@ -32,28 +33,23 @@ WITH matches AS (
     FROM turns JOIN units ON units.id = turns.unit_id WHERE turns.id = sqlc.narg(after_id)::uuid
 ), page AS (
     SELECT * FROM matches
-    WHERE sqlc.narg(after_id)::uuid IS NULL OR (sort_key, length(unit_number), unit_number, matches.id) > (
+    WHERE sqlc.narg(after_id)::uuid IS NULL OR (sort_key, unit_number_length, unit_number, matches.id) > (
         @after_sort_key::bigint, (SELECT length(number) FROM after_unit), (SELECT number FROM after_unit),
         sqlc.narg(after_id)::uuid)
-    ORDER BY sort_key, length(unit_number), unit_number, matches.id
+    ORDER BY sort_key, unit_number_length, unit_number, matches.id
     LIMIT @row_limit::integer
 ), totals AS (
     SELECT stage, count(*) AS turn_count, sum(vacancy_loss_cents) AS vacancy_loss_cents FROM matches GROUP BY stage
 )
 SELECT
     page.*,
-    task_columns.task_trades, task_columns.task_statuses, task_columns.task_due_dates, task_columns.task_has_assignees,
-    (CASE WHEN row_number() OVER (ORDER BY sort_key, length(unit_number), unit_number, page.id) = 1
+    (CASE WHEN row_number() OVER (ORDER BY sort_key, unit_number_length, unit_number, page.id) = 1
         THEN (SELECT jsonb_object_agg(totals.stage, totals) FROM totals) END)::jsonb AS totals_by_stage
 FROM page
-CROSS JOIN LATERAL (
-    SELECT
-        array_agg(trade)::text[] AS task_trades, array_agg(status)::text[] AS task_statuses,
-        array_agg(due_date)::date[] AS task_due_dates, array_agg(assignee_id IS NOT NULL)::boolean[] AS task_has_assignees
-    FROM (
-        SELECT trade, status, due_date, assignee_id FROM tasks
-        WHERE turn_id = page.id AND status <> 'withdrawn'
-        ORDER BY trade = 'inspection', due_date, position
-    ) AS ordered_tasks
-) AS task_columns
-ORDER BY sort_key, length(unit_number), unit_number, page.id;
+ORDER BY sort_key, unit_number_length, unit_number, page.id;
+
+-- name: ListBoardTasks :many
+SELECT turn_id, trade, status, due_date, (assignee_id IS NOT NULL)::boolean AS has_assignee
+FROM tasks
+WHERE turn_id = ANY (@turn_ids::uuid[]) AND status <> 'withdrawn'
+ORDER BY turn_id, trade = 'inspection', due_date, position;

@@ -54,14 +54,15 @@ WHERE tasks.turn_id = ANY (@turn_ids::uuid[]) AND tasks.started_at IS NOT NULL;
 -- name: ListScorecards :many
 WITH jobs AS (
     SELECT
-        assignee_id, task_id,
+        assignee_id, task_id, property_id,
         max(accepted_at - assigned_at) AS acceptance_delay,
         bool_or(declined_at IS NOT NULL) AS declined,
         max(finished_at) AS finished_at,
         bool_or(rework_requested) AS rework_requested
     FROM task_assignments
-    WHERE ended_at IS NULL OR ended_at > @ended_after::timestamptz
-    GROUP BY assignee_id, task_id
+    WHERE (ended_at IS NULL OR ended_at > @ended_after::timestamptz)
+        AND (cardinality(@property_ids::uuid[]) = 0 OR property_id = ANY (@property_ids::uuid[]))
+    GROUP BY assignee_id, task_id, property_id
 )
 SELECT
     jobs.assignee_id,
@@ -75,5 +76,5 @@ SELECT
     (count(*) FILTER (WHERE jobs.rework_requested))::integer AS rework_count
 FROM jobs
 JOIN tasks ON tasks.id = jobs.task_id
-JOIN properties ON properties.id = tasks.property_id
+JOIN properties ON properties.id = jobs.property_id
 GROUP BY jobs.assignee_id;

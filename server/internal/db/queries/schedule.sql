@@ -16,7 +16,7 @@ ORDER BY turns.lease_date IS NULL, turns.market_rent_cents DESC, turns.deadline,
 -- name: ListUnfinishedTasksOfTurns :many
 SELECT * FROM tasks
 WHERE turn_id = ANY (@turn_ids::uuid[]) AND status NOT IN ('finished', 'withdrawn')
-ORDER BY due_date, position;
+ORDER BY turn_id, due_date, position;
 
 -- name: ListOpenPunchItemTasks :many
 SELECT DISTINCT turn_id, task_id FROM punch_items WHERE turn_id = ANY (@turn_ids::uuid[]) AND done_at IS NULL;
@@ -31,7 +31,7 @@ JOIN turns ON turns.id = tasks.turn_id
 WHERE @includes_late_tasks::boolean
     AND turns.property_id = ANY (@property_ids::uuid[]) AND turns.stage NOT IN ('leased', 'cancelled')
     AND tasks.status NOT IN ('finished', 'withdrawn') AND tasks.due_date < @start_date::date
-ORDER BY due_date, position;
+ORDER BY turn_id, due_date, position;
 
 -- name: ListWeekTurns :many
 SELECT

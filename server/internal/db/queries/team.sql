@@ -35,7 +35,10 @@ FOR UPDATE;
 UPDATE invites SET used_by = @user_id::uuid WHERE id = @id;
 
 -- name: ListMembers :many
-SELECT sqlc.embed(memberships), get_member_name(users.id)::text AS name, users.display_name, users.email, users.phone
+SELECT
+    sqlc.embed(memberships),
+    format_member_name(memberships.role, memberships.company, users.display_name, users.deleted_at)::text AS name,
+    users.display_name, users.email, users.phone
 FROM memberships
 JOIN users ON users.id = memberships.user_id
 WHERE sqlc.narg(user_id)::uuid IS NULL OR users.id = sqlc.narg(user_id)
