@@ -36,6 +36,10 @@ func NewHandler(pool *db.Pool) Handler {
 
 // ListTurns implements GET /turns.
 func (h Handler) ListTurns(ctx context.Context, request api.ListTurnsRequestObject) (api.ListTurnsResponseObject, error) {
+	after, err := parseCursor(request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
 	if request.Params.PropertyID == nil && request.Params.UnitID == nil {
 		if err := h.unscopedSlots.Acquire(ctx, 1); err != nil {
 			return nil, fmt.Errorf("wait to list turns of all properties: %w", err)
@@ -44,16 +48,12 @@ func (h Handler) ListTurns(ctx context.Context, request api.ListTurnsRequestObje
 		context.AfterFunc(ctx, func() { h.unscopedSlots.Release(1) })
 	}
 	list, err := db.Read(ctx, h.pool, db.Managers, func(tx *db.Tx) (api.TurnList, error) {
-		return loadPage(ctx, tx, request.Params)
+		return loadPage(ctx, tx, request.Params, after)
 	})
 	return api.ListTurns200JSONResponse(list), err
 }
 
-func loadPage(ctx context.Context, tx *db.Tx, params api.ListTurnsParams) (api.TurnList, error) {
-	afterSortKey, afterID, err := parseCursor(params.Cursor)
-	if err != nil {
-		return api.TurnList{}, err
-	}
+func loadPage(ctx context.Context, tx *db.Tx, params api.ListTurnsParams, after cursor) (api.TurnList, error) {
 	stages := optional.GetOr(params.Stage, openStages)
 	pageSize := optional.GetOr(params.Limit, defaultPageSize)
 	rows, err := tx.ListBoardTurns(ctx, db.ListBoardTurnsParams{
@@ -66,8 +66,8 @@ func loadPage(ctx context.Context, tx *db.Tx, params api.ListTurnsParams) (api.T
 		Blocked:      optional.Get(params.Blocked),
 		PreLeased:    optional.Get(params.PreLeased),
 		Sort:         string(optional.GetOr(params.Sort, api.ListTurnsParamsSortDeadline)),
-		AfterSortKey: afterSortKey,
-		AfterID:      afterID,
+		AfterSortKey: after.sortKey,
+		AfterID:      after.turnID,
 		RowLimit:     pageSize + 1,
 	})
 	if err != nil {

@@ -10,22 +10,27 @@ import (
 	"turnstead/internal/paging"
 )
 
+// cursor holds the arguments of formatCursor. It is zero for the first page.
+type cursor struct {
+	sortKey int64
+	turnID  *uuid.UUID
+}
+
 // formatCursor identifies a page's last turn. The next page starts after sortKey and turnID, so it is
 // unaffected by turns that enter or leave earlier pages.
 func formatCursor(sortKey int64, turnID uuid.UUID) string {
 	return fmt.Sprintf("%d_%s", sortKey, turnID)
 }
 
-// parseCursor returns the arguments of formatCursor. The turn ID is nil when cursor is nil.
-func parseCursor(cursor *string) (int64, *uuid.UUID, error) {
-	if cursor == nil {
-		return 0, nil, nil
+func parseCursor(text *string) (cursor, error) {
+	if text == nil {
+		return cursor{}, nil
 	}
-	sortKeyText, turnIDText, _ := strings.Cut(*cursor, "_")
+	sortKeyText, turnIDText, _ := strings.Cut(*text, "_")
 	sortKey, sortKeyErr := strconv.ParseInt(sortKeyText, 10, 64)
 	turnID, turnIDErr := uuid.Parse(turnIDText)
 	if sortKeyErr != nil || turnIDErr != nil {
-		return 0, nil, paging.ErrInvalidCursor
+		return cursor{}, paging.ErrInvalidCursor
 	}
-	return sortKey, &turnID, nil
+	return cursor{sortKey: sortKey, turnID: &turnID}, nil
 }
