@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
 
 import { OPEN_STAGES } from '../config/turns';
 import { useListTurnsInfiniteQuery } from '../store/api/boardApi';
@@ -6,33 +7,37 @@ import { useListTurnsInfiniteQuery } from '../store/api/boardApi';
 const OPEN_PAGE_SIZE = 2000;
 const CLOSED_PAGE_SIZE = 50;
 
-/**
- * Returns a result for QueryContent whose data has one column for each of `stages`. `params` are the other
- * parameters of GET /turns. The open stages share one request, so that all of them are cached for offline use.
- * A closed stage grows without bound, so it pages on its own, newest first unless it is sorted by loss.
- */
+/** Returns a memoized result for QueryContent whose data has one column for each of `stages`. */
 export function useBoardColumns(stages, params) {
+  const [openQuery, leasedQuery, cancelledQuery] = useBoardQueries(stages, params);
+
+  return useMemo(() => {
+    const queries = [openQuery, leasedQuery, cancelledQuery].filter((query) => !query.isUninitialized);
+    return {
+      currentData: queries.every((query) => query.currentData) ? combineData(queries) : undefined,
+      error: queries.find((query) => query.error)?.error,
+      isFetching: queries.some((query) => query.isFetching),
+      refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    };
+  }, [openQuery, leasedQuery, cancelledQuery]);
+}
+
+/**
+ * Subscribes to the turns in `stages`. `params` are the other parameters of GET /turns, and `options` go to the
+ * query hooks. The open stages share one request, so that all of them are cached for offline use. A closed
+ * stage grows without bound, so it pages on its own, newest first unless it is sorted by loss.
+ */
+export function useBoardQueries(stages, params, options) {
   const openStages = stages.filter((stage) => OPEN_STAGES.includes(stage));
+  const openArgument = openStages.length > 0 ? { ...params, stage: openStages, limit: OPEN_PAGE_SIZE } : skipToken;
   const closedParams = { ...params, sort: params.sort === 'loss' ? 'loss' : 'move_out_date', limit: CLOSED_PAGE_SIZE };
   const getClosedArgument = (stage) => (stages.includes(stage) ? { ...closedParams, stage: [stage] } : skipToken);
 
-  const queryArguments = [
-    openStages.length > 0 ? { ...params, stage: openStages, limit: OPEN_PAGE_SIZE } : skipToken,
-    getClosedArgument('leased'),
-    getClosedArgument('cancelled'),
+  return [
+    useListTurnsInfiniteQuery(openArgument, options),
+    useListTurnsInfiniteQuery(getClosedArgument('leased'), options),
+    useListTurnsInfiniteQuery(getClosedArgument('cancelled'), options),
   ];
-  const queries = [
-    useListTurnsInfiniteQuery(queryArguments[0]),
-    useListTurnsInfiniteQuery(queryArguments[1]),
-    useListTurnsInfiniteQuery(queryArguments[2]),
-  ].filter((_query, index) => queryArguments[index] !== skipToken);
-
-  return {
-    currentData: queries.every((query) => query.currentData) ? combineData(queries) : undefined,
-    error: queries.find((query) => query.error)?.error,
-    isFetching: queries.some((query) => query.isFetching),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
 }
 
 function combineData(queries) {

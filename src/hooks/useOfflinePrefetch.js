@@ -1,18 +1,23 @@
-import { useListPropertiesQuery } from '../store/api/propertyApi';
-import { useListTasksQuery } from '../store/api/taskApi';
 import { createBoardParams, DEFAULT_FILTERS, listVisibleStages } from '../utils/boardFilters';
-import { useBoardColumns } from './useBoardColumns';
+import { useBoardQueries } from './useBoardColumns';
 import { usePreference } from './usePreference';
+import { usePropertyFilter } from './usePropertyFilter';
 import { useSession } from './useSession';
 import { useWalkPrefetch } from './useWalkPrefetch';
 
-/** Keeps the data that has to open offline in the cache, whichever screens the user visits. */
+const selectNothing = () => ({});
+
+/**
+ * Keeps the data that has to open offline in the cache, whichever screens the user visits. Its caller is the
+ * navigator, so the refetch of a board or a task list must not re-render it.
+ */
 export function useOfflinePrefetch() {
   const { isManager } = useSession();
   const [filters] = usePreference('boardFilters', DEFAULT_FILTERS);
-  const [propertyId] = usePreference('propertyId', null);
+  const { propertyId } = usePropertyFilter({ skip: !isManager });
 
-  useWalkPrefetch(useListTasksQuery().currentData?.items);
-  useListPropertiesQuery(undefined, { skip: !isManager });
-  useBoardColumns(isManager ? listVisibleStages(filters) : [], createBoardParams(filters, propertyId));
+  useWalkPrefetch();
+  useBoardQueries(isManager ? listVisibleStages(filters) : [], createBoardParams(filters, propertyId), {
+    selectFromResult: selectNothing,
+  });
 }

@@ -21,3 +21,16 @@ it.each([
 
   expect(result.current.map(({ number }) => number)).toEqual(expected);
 });
+
+it.each([
+  ['a number without its hyphen', 'b317', ['B-317']],
+  ['a misspelled floor plan', 'stdio', ['205']],
+  ['no mistyped number', 'b-318', []],
+])('finds %s among more than 1,000 units', (_name, searchText, expected) => {
+  const otherUnits = Array.from({ length: 1000 }, (_value, index) => ({ number: `X${index}`, floor_plan: 'Loft' }));
+  const units = [...UNITS, ...otherUnits];
+
+  const { result } = renderHook(() => useUnitSearch(units, searchText));
+
+  expect(result.current.map(({ number }) => number)).toEqual(expected);
+});

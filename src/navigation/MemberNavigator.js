@@ -22,7 +22,7 @@ export default function MemberNavigator({ incomingLinks }) {
   const [isReady, setIsReady] = useState(false);
   const linking = useLinkingOptions(role, incomingLinks, navigation);
 
-  useEffect(() => dispatch(startLiveUpdates(membershipId)), [dispatch, membershipId]);
+  useEffect(() => dispatch(startLiveUpdates(membershipId, navigation)), [dispatch, membershipId, navigation]);
   usePushNavigation(navigation, isReady);
   useOfflinePrefetch();
 

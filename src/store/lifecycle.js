@@ -26,6 +26,7 @@ export const startSynchronization =
     setupListeners(dispatch, (_, { onFocus, onOnline }) => {
       const synchronize = (action) => {
         queue.replayQueue();
+        dispatch(baseApi.util.getRunningQueriesThunk()).forEach(refetchAfterFailure);
         dispatch(action);
       };
       const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -50,6 +51,14 @@ export const startSynchronization =
         queueMicrotask(() => dispatch(baseApi.util.resetApiState()));
       };
     });
+
+/** RTK Query does not refetch a running query, although its request may predate the reconnection. */
+async function refetchAfterFailure(runningQuery) {
+  const { error } = await runningQuery;
+  if (error?.status === 0) {
+    runningQuery.refetch();
+  }
+}
 
 export const handleMutationAttempt =
   (mutation) =>

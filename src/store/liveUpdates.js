@@ -1,8 +1,9 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 
-import { baseApi, listTurnTags } from './api/baseApi';
+import { baseApi } from './api/baseApi';
+import { createEventBuffer } from './eventBuffer';
+import { createTurnListRefresher } from './turnListRefresher';
 
-const COALESCING_DELAY_MS = 400;
 const POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -15,10 +16,14 @@ const LIVE_TAGS = ['Account', 'Member', 'Notification', 'Property', 'Task', 'Tur
  * otherwise. Returns a function that stops it.
  */
 export const startLiveUpdates =
-  (membershipId) =>
+  (membershipId, navigation) =>
   (dispatch, _getState, { services, session }) => {
     const invalidateTags = (tags) => dispatch(baseApi.util.invalidateTags(tags));
-    const eventBuffer = createEventBuffer(invalidateTags);
+    const turnListRefresher = createTurnListRefresher(navigation, invalidateTags);
+    const eventBuffer = createEventBuffer((events) => {
+      const listTags = events.some(({ name }) => name !== 'notification:new') ? turnListRefresher.markListsStale() : [];
+      invalidateTags([...new Set(events.flatMap(listEventTags)), ...listTags]);
+    });
     let pollTimer = null;
 
     function startPolling() {
@@ -52,29 +57,14 @@ export const startLiveUpdates =
       removeListener();
       connection.close();
       eventBuffer.discardEvents();
+      turnListRefresher.stopRefreshing();
       stopPolling();
     };
   };
 
-/** Collects the events of a burst and passes their tags to `invalidateTags` once. */
-function createEventBuffer(invalidateTags) {
-  let pendingTags = [];
-  let flushTimer = null;
-
-  function flushTags() {
-    const tags = [...new Set(pendingTags)];
-    pendingTags = [];
-    flushTimer = null;
-    invalidateTags(tags);
-  }
-
-  return {
-    addEvent(name, payload) {
-      pendingTags.push(...(name === 'notification:new' ? ['Notification'] : listTurnTags(payload.turn_id)));
-      flushTimer ??= setTimeout(flushTags, COALESCING_DELAY_MS);
-    },
-    discardEvents: () => clearTimeout(flushTimer),
-  };
+/** Returns the tags that an event invalidates at once, whichever screen is current. */
+function listEventTags({ name, payload }) {
+  return name === 'notification:new' ? ['Notification'] : [{ type: 'Turn', id: payload.turn_id }, 'Task'];
 }
 
 /** Connects `socket`, and again after each failure, with a growing delay and never with a refused token. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,8 +16,10 @@ import TurnCard from './TurnCard';
 /** Columns are one gutter apart, so the previous column ends exactly at the screen's edge. */
 export const COLUMN_PADDING = spacing.gutter / 2;
 
+const DRAW_DISTANCE = 250;
+
 /** `column` is one of useBoardColumns. */
-export default function BoardColumn({ column, width, onRefresh }) {
+function BoardColumn({ column, width, onRefresh }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDollars } = useFormatter();
@@ -29,6 +32,7 @@ export default function BoardColumn({ column, width, onRefresh }) {
       <CardList
         data={column.turns}
         renderItem={renderCard}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.content}
         showsVerticalScrollIndicator={false}
         onRefresh={onRefresh}
@@ -55,6 +59,8 @@ export default function BoardColumn({ column, width, onRefresh }) {
     </View>
   );
 }
+
+export default memo(BoardColumn);
 
 function renderCard({ item }) {
   return <TurnCard turn={item} />;

@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
 import { ApiError } from '../../services/httpClient';
@@ -7,7 +8,7 @@ import { subscriptionPromptOpened } from '../slices/subscriptionSlice';
 /** Each area injects its endpoints. An endpoint's `query` returns an axios request, with `idempotencyKey` or `isPublic`. */
 export const baseApi = createApi({
   baseQuery: executeRequest,
-  // 'Turn' is one turn's data, by id. 'TurnList' is anything derived from several turns.
+  // 'Turn' is one turn's data, by id. 'TurnList' is anything derived from several turns, by screen.
   tagTypes: ['Account', 'Member', 'Notification', 'Property', 'Task', 'Template', 'Turn', 'TurnList'],
   refetchOnMountOrArgChange: 5,
   refetchOnFocus: true,
@@ -18,6 +19,11 @@ export const baseApi = createApi({
 /** Returns the tags of every query that a change to the turn `turnId` can affect. */
 export function listTurnTags(turnId) {
   return [{ type: 'Turn', id: turnId }, 'TurnList', 'Task'];
+}
+
+/** Returns the 'TurnList' tags that a query provides. A live event refetches it while one of `screenNames` is current. */
+export function listScreenTags(...screenNames) {
+  return screenNames.map((screenName) => ({ type: 'TurnList', id: screenName }));
 }
 
 /** Adds `requestedAt`, in epoch milliseconds, to every query's data: it gives the data's age. */
@@ -33,7 +39,8 @@ async function executeRequest({ isPublic, idempotencyKey, ...request }, queryApi
       headers: { ...request.headers, 'Idempotency-Key': idempotencyKey },
     });
     connectionMonitor.recordResult(null);
-    return { data: isQuery ? { ...data, requestedAt } : data };
+    // Immer walks and freezes all of a new value, unless its root is frozen already.
+    return { data: isQuery ? freeze({ ...data, requestedAt }) : data };
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;
@@ -56,6 +63,7 @@ async function restoreCachedData({ endpoint, queryCacheKey, dispatch, getState, 
   }
   const cachedData = await extra.cache.readEntry(selectSession(getState()).membershipId, queryCacheKey);
   if (cachedData && getEntry()?.requestId === requestId && !getEntry().data) {
-    dispatch(baseApi.util.patchQueryData(endpoint, originalArgs, [{ op: 'replace', path: [], value: cachedData }]));
+    const patch = { op: 'replace', path: [], value: freeze(cachedData) };
+    dispatch(baseApi.util.patchQueryData(endpoint, originalArgs, [patch]));
   }
 }

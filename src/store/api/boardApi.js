@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, listScreenTags } from './baseApi';
 import { CURSOR_PAGING } from './paging';
 
 export const { useListTurnsInfiniteQuery } = baseApi.injectEndpoints({
@@ -6,7 +6,9 @@ export const { useListTurnsInfiniteQuery } = baseApi.injectEndpoints({
     listTurns: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => ({ url: '/turns', params: { ...queryArg, cursor: pageParam } }),
-      providesTags: ['TurnList'],
+      // Structural sharing would copy every turn of a refetch. TurnCard compares only the turns that are rendered.
+      structuralSharing: false,
+      providesTags: listScreenTags('Board', 'UnitHistory'),
     }),
   }),
 });

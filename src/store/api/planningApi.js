@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, listScreenTags } from './baseApi';
 
 export const {
   useListTemplatesQuery,
@@ -51,7 +51,7 @@ export const {
         ...plan,
         tasks: request.tasks.map(({ key }, index) => ({ ...plan.tasks[index], key })),
       }),
-      providesTags: ['Property', 'Member', 'TurnList'],
+      providesTags: ['Property', 'Member', ...listScreenTags('ScheduleTurn')],
     }),
     scheduleTurns: build.mutation({
       query: ({ data, idempotencyKey }) => ({ method: 'POST', url: '/turn-batches', data, idempotencyKey }),

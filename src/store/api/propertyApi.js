@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, listScreenTags } from './baseApi';
 
 // Turns and tasks carry their property's name and their unit's number.
 const EDIT_TAGS = ['Property', 'Turn', 'TurnList', 'Task'];
@@ -41,7 +41,7 @@ export const {
     }),
     listUnits: build.query({
       query: (propertyId) => ({ url: `/properties/${propertyId}/units` }),
-      providesTags: ['Property', 'TurnList'],
+      providesTags: ['Property', ...listScreenTags('PropertyDetail', 'ScheduleTurn')],
     }),
     createUnit: build.mutation({
       query: ({ propertyId, ...request }) => ({ method: 'POST', url: `/properties/${propertyId}/units`, ...request }),
@@ -65,7 +65,7 @@ export const {
     }),
     getSetupProgress: build.query({
       query: () => ({ url: '/setup-progress' }),
-      providesTags: ['Member', 'TurnList'],
+      providesTags: ['Member', ...listScreenTags('Board', 'Portfolio')],
     }),
   }),
 });

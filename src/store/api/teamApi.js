@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, listScreenTags } from './baseApi';
 
 export const {
   useListMembersQuery,
@@ -16,7 +16,7 @@ export const {
     }),
     listMemberTasks: build.query({
       query: (userId) => ({ url: `/members/${userId}/tasks` }),
-      providesTags: ['TurnList'],
+      providesTags: listScreenTags('Member'),
     }),
     updateMember: build.mutation({
       query: ({ userId, data }) => ({ method: 'PATCH', url: `/members/${userId}`, data }),
