@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import App from '../App';
-import { OPEN_STAGES } from '../config/turns';
+import { createBoardResponse } from '../test/boardFactories';
 import { createProperty, createTask, createTurn, USER_ID } from '../test/factories';
 import { runEventLoop } from '../test/queue';
-import { renderAndRestore } from '../test/render';
+import { createTestPhone, renderAndRestore } from '../test/render';
 import { renderApp } from '../test/renderApp';
 import { createList } from '../test/testServer';
 
@@ -35,14 +35,9 @@ it('opens a task that was never opened, with its punch items and walks', async (
 });
 
 function restartOfflineWithBoard() {
-  const stageTotals = OPEN_STAGES.map((stage) => ({
-    stage,
-    turn_count: stage === 'vacant' ? 1 : 0,
-    vacancy_loss_cents: 0,
-  }));
   return restartOffline('pm', {
     'GET /properties': createList([createProperty()]),
-    'GET /turns': { ...createList([createTurn()]), stage_totals: stageTotals },
+    'GET /turns': createBoardResponse([createTurn()]),
   });
 }
 
@@ -62,6 +57,22 @@ it('starts the walk of a turn that the manager never opened', async () => {
   await user.press(await screen.findByRole('button', { name: 'Walk unit' }));
 
   expect(await screen.findByText('Move-out walk · 204')).toBeOnTheScreen();
+});
+
+it('prefetches the board of all properties when the remembered property is archived', async () => {
+  const property = createProperty({ archived: true });
+  const { server, services } = await createTestPhone({
+    role: 'pm',
+    responses: { 'GET /properties': createList([property]), 'GET /turns': createBoardResponse([]) },
+  });
+  const settings = { [`membership-of-${USER_ID}/propertyId`]: property.id };
+  await services.settingsStorage.setItem('settings', JSON.stringify(settings));
+
+  await renderAndRestore(<App services={services} />);
+
+  await waitFor(() =>
+    expect(server.listRequests('GET /turns').map(({ params }) => params.property_id)).toEqual([property.id, null]),
+  );
 });
 
 it('opens My work of a manager who never visited it', async () => {

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,24 +10,40 @@ import { usePhotoCapture } from './usePhotoCapture';
 
 /**
  * Holds the status actions of a screen's tasks, and the one sheet that they have open. The screen passes
- * the result to TaskButtons and to TaskActionSheet.
+ * the result to TaskActionSheet and to TaskButtons. Its memoized `buttonActions` are all that the latter needs.
  */
 export function useTaskActions() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [sheet, setSheet] = useState(null);
+  const buttonActions = useMemo(() => createButtonActions({ t, dispatch, setSheet }), [t, dispatch]);
   // The context holds the task's fields, because Android may deliver the photo only after a restart.
   const capture = usePhotoCapture('finishTask', (photos, task) => saveStatus(task, 'finished', { photos }));
   const createContext = ({ punch_items, photos, notes, ...fields }) => fields;
 
-  const openSheet = (name, task) => setSheet({ name, task, openedAt: Date.now() });
-  const closeSheet = () => setSheet(null);
-
-  /** Rejects when the phone cannot store the change. */
+  /** Rejects when the phone cannot store the change. A sheet that was opened during the write stays open. */
   async function saveStatus(task, status, options) {
-    await dispatch(enqueueTaskStatus(task, status, options));
-    // A sheet that was opened during the write stays open.
+    await buttonActions.storeStatus(task, status, options);
     setSheet((currentSheet) => (currentSheet === sheet ? null : currentSheet));
+  }
+
+  return {
+    ...buttonActions,
+    buttonActions,
+    sheet,
+    closeSheet: () => setSheet(null),
+    saveStatus,
+    capture,
+    finishWithCamera: (task) => capture.takePhoto(createContext(task)),
+    finishWithLibrary: (task) => capture.choosePhotos(createContext(task)),
+  };
+}
+
+function createButtonActions({ t, dispatch, setSheet }) {
+  const openSheet = (name, task) => setSheet({ name, task, openedAt: Date.now() });
+
+  async function storeStatus(task, status, options) {
+    await dispatch(enqueueTaskStatus(task, status, options));
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     const message = t(`work.saved.${status}`, { number: task.unit_number });
     // These two move the task out of sight, so they need a visible confirmation.
@@ -47,18 +63,9 @@ export function useTaskActions() {
     } else if (status === 'started' && task.today < task.move_out_date) {
       openSheet('earlyStart', task);
     } else {
-      saveStatus(task, status).catch(() => showToast(t('sync.storageFailed'), 'error'));
+      storeStatus(task, status).catch(() => showToast(t('sync.storageFailed'), 'error'));
     }
   }
 
-  return {
-    sheet,
-    openSheet,
-    closeSheet,
-    saveStatus,
-    requestStatus,
-    capture,
-    finishWithCamera: (task) => capture.takePhoto(createContext(task)),
-    finishWithLibrary: (task) => capture.choosePhotos(createContext(task)),
-  };
+  return { openSheet, storeStatus, requestStatus };
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,21 +18,25 @@ export const COLUMN_PADDING = spacing.gutter / 2;
 
 const DRAW_DISTANCE = 250;
 
-/** `column` is one of useBoardColumns. */
-function BoardColumn({ column, width, onRefresh }) {
+/** `column` is one of useBoardColumns. Unless it `isInView`, it mounts after the first frame, with only its top cards. */
+function BoardColumn({ column, width, isInView, onRefresh }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDollars } = useFormatter();
+  const isFirstFrame = useDeferredValue(false, true);
   const { stage, paging } = column;
   const stageName = t(`stages.${stage}`);
   const lossLabel = CLOSED_STAGES.includes(stage) ? t('board.lost') : t('board.lostSoFar');
 
+  if (isFirstFrame && !isInView) {
+    return <View style={{ width }} />;
+  }
   return (
     <View role="group" aria-label={stageName} style={{ width }}>
       <CardList
         data={column.turns}
         renderItem={renderCard}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isInView ? DRAW_DISTANCE : 0}
         contentContainerStyle={styles.content}
         showsVerticalScrollIndicator={false}
         onRefresh={onRefresh}

@@ -55,8 +55,14 @@ export default function BoardColumns({ columns, selectedStage, onSelect, onRefre
       }
       contentContainerStyle={{ paddingLeft: EDGE_PADDING, paddingRight: endPadding }}
     >
-      {columns.map((column) => (
-        <BoardColumn key={column.stage} column={column} width={columnWidth} onRefresh={onRefresh} />
+      {columns.map((column, index) => (
+        <BoardColumn
+          key={column.stage}
+          column={column}
+          width={columnWidth}
+          isInView={index >= firstVisibleIndex && index < firstVisibleIndex + visibleCount}
+          onRefresh={onRefresh}
+        />
       ))}
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,15 +10,15 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-import PunchChecklist from '../punch/PunchChecklist';
 import PendingMarker from '../sync/PendingMarker';
 import TaskStatusBadge from '../task/TaskStatusBadge';
 import BlockedFinishNotice from './BlockedFinishNotice';
 import TaskButtons from './TaskButtons';
+import TaskCardChecklist from './TaskCardChecklist';
 import TaskFlags from './TaskFlags';
 import { formatTaskTitle, getReadiness, isOverdue } from './taskText';
 
-export default function TaskCard({ task, requestedAt, actions, isQueueDelayed }) {
+function TaskCard({ task, actions, isQueueDelayed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTimestamp } = useFormatter();
@@ -58,13 +59,15 @@ export default function TaskCard({ task, requestedAt, actions, isQueueDelayed })
         </View>
       </Touchable>
       <TaskFlags task={task} />
-      {isUnfinished(task) && <PunchChecklist task={task} requestedAt={requestedAt} />}
+      {isUnfinished(task) && <TaskCardChecklist task={task} />}
       <TaskButtons key={task.id} task={task} actions={actions} isCompact />
       <BlockedFinishNotice taskId={task.id} />
       {task.isPending && isQueueDelayed && <PendingMarker />}
     </Card>
   );
 }
+
+export default memo(TaskCard);
 
 const styles = StyleSheet.create({
   // The target also covers the card's top padding.

@@ -10,6 +10,7 @@ import AppText from '../common/AppText';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import WalkDraftList from '../walk/WalkDraftList';
+import { RequestedAtContext } from './RequestedAtContext';
 import TaskActionSheet from './TaskActionSheet';
 import TaskCard from './TaskCard';
 import { buildTaskRows } from './taskGroups';
@@ -26,7 +27,7 @@ export default function TaskList({ serverTasks, requestedAt, onRefresh }) {
 
   function renderRow({ item: { task, name, date, count } }) {
     if (task) {
-      return <TaskCard task={task} requestedAt={requestedAt} actions={actions} isQueueDelayed={isQueueDelayed} />;
+      return <TaskCard task={task} actions={actions.buttonActions} isQueueDelayed={isQueueDelayed} />;
     }
     return (
       <AppText role="heading" variant="label" color={name === 'overdue' ? 'red' : undefined}>
@@ -36,7 +37,7 @@ export default function TaskList({ serverTasks, requestedAt, onRefresh }) {
   }
 
   return (
-    <>
+    <RequestedAtContext value={requestedAt}>
       <CardList
         data={rows}
         renderItem={renderRow}
@@ -53,6 +54,6 @@ export default function TaskList({ serverTasks, requestedAt, onRefresh }) {
         onRefresh={onRefresh}
       />
       <TaskActionSheet task={sheetTask} requestedAt={requestedAt} actions={actions} />
-    </>
+    </RequestedAtContext>
   );
 }

@@ -1,7 +1,12 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { addDays } from '../../utils/dates';
 import { isOverdue } from './taskText';
 
 const GROUP_ORDER = ['overdue', 'today', 'tomorrow', 'later', 'finished'];
+
+// Date arithmetic is slow, and properties in different time zones have at most two values of `today`.
+const getTomorrow = lruMemoize((today) => addDays(today, 1), { maxSize: 2 });
 
 /**
  * Turns `tasks`, which are in the order of their due dates, into list rows: each group's header
@@ -36,5 +41,5 @@ function getGroupName(task) {
   if (task.due_date === task.today) {
     return 'today';
   }
-  return task.due_date === addDays(task.today, 1) ? 'tomorrow' : 'later';
+  return task.due_date === getTomorrow(task.today) ? 'tomorrow' : 'later';
 }

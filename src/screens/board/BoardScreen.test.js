@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { RefreshControl, ScrollView } from 'react-native';
 
 import * as cardText from '../../components/board/cardText';
+import { createBoardResponse } from '../../test/boardFactories';
 import { createMember, createProperty, createTurn } from '../../test/factories';
 import { renderScreen } from '../../test/render';
 import { createErrorResponse, createList } from '../../test/testServer';
@@ -19,11 +20,7 @@ function createTurnResponder(turns) {
     const items = turns.filter(
       (turn) => params.stage.includes(turn.stage) && turn.unit_number.includes(params.search ?? ''),
     );
-    const stageTotals = params.stage.map((stage) => {
-      const turnCount = items.filter((turn) => turn.stage === stage).length;
-      return { stage, turn_count: turnCount, vacancy_loss_cents: turnCount * 48000 };
-    });
-    return { ...createList(items), stage_totals: stageTotals };
+    return createBoardResponse(items, params.stage);
   };
 }
 
