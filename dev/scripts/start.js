@@ -1,11 +1,8 @@
 // Starts the development server, the mail sink and Expo, and seeds the demo on the first run.
-const { once } = require('node:events');
-const net = require('node:net');
-
 const { isDemoSeeded, seedDemo } = require('../demo/seed');
 const { listPorts } = require('../ports');
 const { createDatabase } = require('./database');
-const { DATABASE_URL, REDIS_URL } = require('./environment');
+const { DATABASE_URL } = require('./environment');
 const { startMailbox } = require('./mailbox');
 const { runExpo, runScript } = require('./processes');
 const { buildCommand, createServerEnvironment, startServer } = require('./server');
@@ -14,23 +11,8 @@ const { buildCommand, createServerEnvironment, startServer } = require('./server
 const host = '0.0.0.0';
 const ports = listPorts(Number(process.env.DEV_PORT || 8081));
 
-async function warnIfRedisIsUnreachable() {
-  const { hostname, port } = new URL(REDIS_URL);
-  const socket = net.connect(Number(port || 6379), hostname);
-  try {
-    await once(socket, 'connect', { signal: AbortSignal.timeout(3000) });
-  } catch {
-    console.warn(
-      `Cannot connect to Redis at ${hostname}:${port || 6379}. The app works, but move-out jobs and work e-mails wait for it.`,
-    );
-  } finally {
-    socket.destroy();
-  }
-}
-
 runScript(async () => {
   await createDatabase(DATABASE_URL);
-  await warnIfRedisIsUnreachable();
 
   let isPrintingMail = false;
   await startMailbox({
