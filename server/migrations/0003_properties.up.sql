@@ -25,7 +25,7 @@ CREATE TABLE units (
     market_rent_cents integer NOT NULL CHECK (market_rent_cents >= 0),
     archived boolean NOT NULL DEFAULT false,
     deleted_at timestamptz,
-    UNIQUE (org_id, property_id, id),
+    UNIQUE (id, org_id, property_id),
     FOREIGN KEY (org_id, property_id) REFERENCES properties (org_id, id)
 );
 CREATE UNIQUE INDEX units_unique_number ON units (property_id, lower(number)) WHERE deleted_at IS NULL;

@@ -31,7 +31,9 @@ CREATE TABLE turns (
 );
 CREATE UNIQUE INDEX turns_one_open_per_unit ON turns (unit_id) WHERE stage NOT IN ('leased', 'cancelled');
 CREATE INDEX turns_open ON turns (org_id, property_id) WHERE stage NOT IN ('leased', 'cancelled');
-CREATE INDEX turns_ready_at ON turns (org_id, ready_at);
+-- Policies add org_id to every query. Until a table has statistics, PostgreSQL prefers an index that
+-- starts with org_id even for a lookup by id, so such an index must be partial.
+CREATE INDEX turns_ready_at ON turns (org_id, ready_at) WHERE ready_at IS NOT NULL;
 CREATE INDEX turns_unit_id ON turns (unit_id);
 CREATE INDEX turns_move_out_date ON turns (property_id, move_out_date);
 CREATE INDEX turns_lease_date ON turns (property_id, lease_date);
@@ -67,7 +69,7 @@ CREATE TABLE tasks (
 );
 CREATE INDEX tasks_unfinished ON tasks (assignee_id, due_date) WHERE status NOT IN ('finished', 'withdrawn');
 CREATE INDEX tasks_due_date ON tasks (property_id, due_date);
-CREATE INDEX tasks_finished ON tasks (assignee_id, finished_at) WHERE status = 'finished';
+CREATE INDEX tasks_finished_at ON tasks (assignee_id, finished_at);
 
 -- One row for each period in which a task belonged to an assignee. It is current while ended_at is NULL.
 -- rework_requested means that an inspection failed the work that this assignment finished.
@@ -90,7 +92,7 @@ CREATE TABLE task_assignments (
 );
 CREATE INDEX task_assignments_turn_id ON task_assignments (turn_id);
 CREATE INDEX task_assignments_task_id ON task_assignments (task_id);
-CREATE INDEX task_assignments_ended_at ON task_assignments (org_id, property_id, ended_at);
+CREATE INDEX task_assignments_ended_at ON task_assignments (property_id, ended_at);
 
 -- Only the system role writes turns and their children, after the change is authorized as the caller.
 GRANT SELECT, INSERT, UPDATE ON turns, tasks, task_assignments TO turnstead_system;

@@ -63,7 +63,11 @@ func (p imageProcessor) processImage(ctx context.Context, source io.ReaderAt) (p
 	if err != nil {
 		return processedImage{}, errInvalidImage
 	}
-	resized := imaging.Fit(original, photoSidePixels, photoSidePixels, imaging.CatmullRom)
+	resized := original
+	// Fit copies even an image that fits already, as the app's photos do.
+	if size := original.Bounds().Size(); max(size.X, size.Y) > photoSidePixels {
+		resized = imaging.Fit(original, photoSidePixels, photoSidePixels, imaging.CatmullRom)
+	}
 	file, err := encodeJPEG(resized)
 	if err != nil {
 		return processedImage{}, err
@@ -92,15 +96,21 @@ func newSourceReader(source io.ReaderAt) io.Reader {
 	return io.NewSectionReader(source, 0, maxFileBytes)
 }
 
-// encodeJPEG draws source on white first, since JPEG would turn its transparent pixels black.
-func encodeJPEG(source image.Image) ([]byte, error) {
+// removeTransparency draws source on white, since JPEG would turn its transparent pixels black.
+func removeTransparency(source image.Image) image.Image {
+	if _, hasNoAlpha := source.(*image.YCbCr); hasNoAlpha {
+		return source
+	}
 	opaque := image.NewRGBA(source.Bounds())
 	draw.Draw(opaque, opaque.Rect, image.White, image.Point{}, draw.Src)
 	draw.Draw(opaque, opaque.Rect, source, opaque.Rect.Min, draw.Over)
+	return opaque
+}
 
+func encodeJPEG(source image.Image) ([]byte, error) {
 	var buffer bytes.Buffer
-	if err := jpeg.Encode(&buffer, opaque, &jpeg.Options{Quality: jpegQuality}); err != nil {
-		return nil, fmt.Errorf("encode JPEG of size %v: %w", opaque.Rect.Size(), err)
+	if err := jpeg.Encode(&buffer, removeTransparency(source), &jpeg.Options{Quality: jpegQuality}); err != nil {
+		return nil, fmt.Errorf("encode JPEG of size %v: %w", source.Bounds().Size(), err)
 	}
 	return buffer.Bytes(), nil
 }

@@ -13,9 +13,7 @@ const scorecardWindow = 90 * 24 * time.Hour
 // ListScorecards implements GET /scorecards.
 func (h Handler) ListScorecards(ctx context.Context, _ api.ListScorecardsRequestObject) (api.ListScorecardsResponseObject, error) {
 	rows, err := db.Read(ctx, h.Pool, db.Managers, func(tx *db.Tx) ([]db.ListScorecardsRow, error) {
-		return tx.ListScorecards(ctx, db.ListScorecardsParams{
-			EndedAfter: tx.Now.Add(-scorecardWindow), PropertyIDs: tx.Actor.GetPropertyFilter(nil),
-		})
+		return tx.ListScorecards(ctx, tx.Now.Add(-scorecardWindow))
 	})
 	return api.ListScorecards200JSONResponse{Items: db.ConvertRows(rows, convertScorecard)}, err
 }

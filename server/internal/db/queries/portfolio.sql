@@ -61,7 +61,7 @@ WITH jobs AS (
         bool_or(rework_requested) AS rework_requested
     FROM task_assignments
     WHERE (ended_at IS NULL OR ended_at > @ended_after::timestamptz)
-        AND (cardinality(@property_ids::uuid[]) = 0 OR property_id = ANY (@property_ids::uuid[]))
+        AND property_id = ANY (ARRAY(SELECT properties.id FROM properties))
     GROUP BY assignee_id, task_id, property_id
 )
 SELECT
