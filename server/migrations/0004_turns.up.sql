@@ -69,7 +69,7 @@ CREATE TABLE tasks (
 );
 CREATE INDEX tasks_unfinished ON tasks (assignee_id, due_date) WHERE status NOT IN ('finished', 'withdrawn');
 CREATE INDEX tasks_due_date ON tasks (property_id, due_date);
-CREATE INDEX tasks_finished_at ON tasks (assignee_id, finished_at);
+CREATE INDEX tasks_ended ON tasks (assignee_id, finished_at) WHERE status IN ('finished', 'withdrawn');
 
 -- One row for each period in which a task belonged to an assignee. It is current while ended_at is NULL.
 -- rework_requested means that an inspection failed the work that this assignment finished.

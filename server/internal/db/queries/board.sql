@@ -1,6 +1,7 @@
 -- name: ListBoardTurns :many
 -- sort_key ascends for every sort. Ordering by the unit number's length puts unit 204 before unit 1108.
 -- The first row carries the totals of all matches, as a JSON object keyed by stage.
+-- The condition on tasks.status has one branch for each partial index on assignee_id.
 WITH matches AS (
     SELECT
         turn_metrics.id, turn_metrics.property_id, property_name, today, working_days, non_working_dates, unit_id, stage,
@@ -27,7 +28,7 @@ WITH matches AS (
         AND (sqlc.narg(assignee_id)::uuid IS NULL OR EXISTS (
             SELECT FROM tasks
             WHERE tasks.turn_id = turn_metrics.id AND tasks.assignee_id = sqlc.narg(assignee_id)
-                AND tasks.status <> 'withdrawn'))
+                AND (tasks.status = 'finished' OR tasks.status NOT IN ('finished', 'withdrawn'))))
 ), after_unit AS (
     SELECT units.number COLLATE "C" AS number
     FROM turns JOIN units ON units.id = turns.unit_id WHERE turns.id = sqlc.narg(after_id)::uuid

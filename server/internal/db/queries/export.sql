@@ -5,9 +5,10 @@ WHERE deleted_at IS NULL
 ORDER BY name;
 
 -- name: ListWorkerExportProperties :many
+-- The status condition is always true. It lets PostgreSQL combine the indexes tasks_ended and tasks_unfinished.
 SELECT DISTINCT property_id AS id, property_name AS name, today
 FROM task_details
-WHERE assignee_id = @user_id::uuid
+WHERE assignee_id = @user_id::uuid AND (status IN ('finished', 'withdrawn') OR status NOT IN ('finished', 'withdrawn'))
 ORDER BY name;
 
 -- name: ListWorkerExportTurnIDs :many
