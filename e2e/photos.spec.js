@@ -1,5 +1,6 @@
 const { test, expect, setOffline } = require('./support/fixtures');
 const { addPhotos, uploadPhoto } = require('./support/photos');
+const { restartApp } = require('./support/storage');
 
 test('photos added offline are resized, survive a restart and open in the viewer', async ({ org, openApp }) => {
   const taskPath = `/tasks/${(await org.createTurn()).tasks[0].id}`;
@@ -11,7 +12,7 @@ test('photos added offline are resized, survive a restart and open in the viewer
   await addPhotos(addButton, 2, { width: 2560, height: 640 });
   await expect(page.getByRole('button', { name: 'Photo 2, waiting to upload' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Photo 2' }).locator('img')).toHaveJSProperty('naturalWidth', 2048);
-  await page.reload();
+  await restartApp(page);
   await setOffline(page, false);
 
   await page.getByRole('button', { name: 'Photo 2, uploaded' }).click();

@@ -1,11 +1,12 @@
 const { createEmail } = require('./support/api');
 const { test, expect, signIn, signUp } = require('./support/fixtures');
+const { restartApp } = require('./support/storage');
 
 test('a new user creates an organization and stays signed in after a restart', async ({ openApp }) => {
   const page = await openApp(null);
   await signUp(page, createEmail());
   await page.getByRole('tab', { name: 'More' }).waitFor();
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 });

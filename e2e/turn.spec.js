@@ -2,6 +2,7 @@ const { addDays } = require('./support/api');
 const { chooseDate } = require('./support/calendar');
 const { test, expect, setOffline } = require('./support/fixtures');
 const { getBoardColumn, getTurnCard } = require('./support/locators');
+const { restartApp } = require('./support/storage');
 
 test('acceptance check 3: Vacancy loss accrual', async ({ org, openApp }) => {
   await org.createTurn({ moveOutDate: addDays(org.today, -10) });
@@ -26,7 +27,7 @@ test('acceptance check 4: Loss stops at lease', async ({ org, openApp }) => {
   await page.getByRole('button', { name: 'Mark leased' }).click();
 
   await expect(page.getByRole('img', { name: 'Stage: Leased' })).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText('$192', { exact: true })).toBeVisible();
 });
 
@@ -63,7 +64,7 @@ test('the board searches, filters and remembers its filters', async ({ org, open
 
   await applyFilter('Overdue');
   await expect(page.getByText('1 filter on')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(getTurnCard(page, '202')).toBeInViewport({ ratio: 1 });
   await expect(getTurnCard(page, '101')).toBeHidden();
 
@@ -91,7 +92,7 @@ test('the board and a queued note are there after a restart offline', async ({ o
   await page.getByRole('button', { name: 'Back' }).click();
   await page.waitForURL('**/board');
 
-  await page.reload();
+  await restartApp(page);
 
   await page.getByRole('tab', { name: 'Vacant 1' }).click();
   await expect(getTurnCard(page, '202')).toBeInViewport({ ratio: 1 });

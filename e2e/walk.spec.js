@@ -1,6 +1,7 @@
 const { test, expect, setOffline } = require('./support/fixtures');
 const { getButton } = require('./support/locators');
 const { addPhotos, finishTask, pickPhotos } = require('./support/photos');
+const { restartApp } = require('./support/storage');
 const { createTapCounter } = require('./support/tapCounter');
 
 const ROOM_COUNT = 5;
@@ -42,11 +43,11 @@ test('acceptance check 9: Offline walk', async ({ org, openApp }) => {
   await recordLeakingSink(page, 3);
   await getButton(page, 'Back').click();
   await page.getByText('Resume walk').waitFor();
-  await page.reload();
+  await restartApp(page);
   await page.getByText('Resume walk').click();
   await expect(page.getByLabel('Note: Sink and faucet')).toHaveValue('Leaks at the base.');
   await saveWalk(page);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText('Offline · 4 changes saved on this phone')).toBeVisible();
   await setOffline(page, false);
 

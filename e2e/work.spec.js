@@ -2,6 +2,7 @@ const { addDays } = require('./support/api');
 const { test, expect, setOffline } = require('./support/fixtures');
 const { getButton } = require('./support/locators');
 const { createImage, pickPhotos } = require('./support/photos');
+const { restartApp } = require('./support/storage');
 const { createTapCounter } = require('./support/tapCounter');
 
 const findTask = (turn, trade) => turn.tasks.find((task) => task.trade === trade);
@@ -91,14 +92,14 @@ test('a task that was never opened is done offline across restarts, and arrives 
   await getButton(page, 'Accept').click();
   await expect(getButton(page, 'Start')).toBeEnabled();
 
-  await page.reload();
+  await restartApp(page);
   await page.getByText('Unit 204 · Maintenance').click();
   await getButton(page, 'Start').click();
   await page.getByRole('checkbox', { name: 'Re-caulk tub' }).click();
   await getButton(page, 'Finish').click();
   await pickPhotos(getButton(page, 'Take photo and finish'));
   await page.getByText('Unit 204: job finished').waitFor();
-  await page.reload();
+  await restartApp(page);
   await page.getByRole('button', { name: 'Offline · 5 changes saved on this phone' }).click();
   await expect(page.getByText('Maintenance job finished')).toBeVisible();
   await setOffline(page, false);

@@ -2,6 +2,7 @@ const { test: baseTest, expect } = require('@playwright/test');
 
 const { createOrganization, createUser, findSignInCode } = require('./api');
 const { API_URL, APP_URL } = require('./settings');
+const { countStorageRequests } = require('./storage');
 
 const networksByPage = new WeakMap();
 
@@ -34,6 +35,7 @@ const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
+      await page.addInitScript(countStorageRequests);
       await routeWebSockets(page);
       await page.goto(path);
       return page;
