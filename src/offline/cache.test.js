@@ -4,6 +4,10 @@ import { signOut, startSession } from '../store/slices/sessionSlice';
 import { createTokens } from '../test/factories';
 import { installFakeClock, launchApp, launchSignedInApp, runEventLoop } from '../test/queue';
 import { createErrorResponse, createList, createResponse } from '../test/testServer';
+import { createTestDatabase } from '../test/services/database';
+import { createCache } from './cache';
+import { createDatabase } from './database';
+import { createMutationTable } from './mutationTable';
 
 const TASKS = [{ id: 'task-1' }];
 
@@ -59,4 +63,14 @@ it.each([
   ['a switch to another organization', continueAs({ role: 'tech', membershipId: 'membership-2' })],
 ])('shows nothing after %s', async (_name, act) => {
   expect(await readOfflineAfter(act)).toBeUndefined();
+});
+
+it('stores a mutation before a backlog of cache writes', async () => {
+  const database = createDatabase(createTestDatabase());
+  const cache = createCache(database);
+  const cacheWrites = ['a', 'b', 'c'].map((key) => cache.writeEntry('membership-1', key, {}));
+
+  const insertion = createMutationTable(database).insertMutations([{ id: 'note-1', userId: 'user-1' }]);
+
+  expect(await Promise.race([insertion.then(() => 'mutation'), cacheWrites[1].then(() => 'cache')])).toBe('mutation');
 });
