@@ -25,10 +25,10 @@ WITH matches AS (
         AND (NOT @blocked::boolean OR turn_metrics.blocked_at IS NOT NULL)
         AND (NOT @pre_leased::boolean
             OR (turn_metrics.lease_date IS NOT NULL AND turn_metrics.stage NOT IN ('leased', 'cancelled')))
-        AND (sqlc.narg(assignee_id)::uuid IS NULL OR EXISTS (
-            SELECT FROM tasks
-            WHERE tasks.turn_id = turn_metrics.id AND tasks.assignee_id = sqlc.narg(assignee_id)
-                AND (tasks.status = 'finished' OR tasks.status NOT IN ('finished', 'withdrawn'))))
+        AND (sqlc.narg(assignee_id)::uuid IS NULL OR turn_metrics.id = ANY (ARRAY(
+            SELECT tasks.turn_id FROM tasks
+            WHERE tasks.assignee_id = sqlc.narg(assignee_id)
+                AND (tasks.status = 'finished' OR tasks.status NOT IN ('finished', 'withdrawn')))))
 ), after_unit AS (
     SELECT units.number COLLATE "C" AS number
     FROM turns JOIN units ON units.id = turns.unit_id WHERE turns.id = sqlc.narg(after_id)::uuid
