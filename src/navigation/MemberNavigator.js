@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useSession } from '../hooks/useSession';
 import { startLiveUpdates } from '../store/liveUpdates';
+import { useIsMotionReduced } from '../theme/motion';
 import { useTheme } from '../theme/ThemeContext';
 import { listRoutes } from './routes';
 import TabNavigator from './TabNavigator';
@@ -18,6 +19,7 @@ export default function MemberNavigator({ incomingLinks }) {
   const { colors, isDark } = useTheme();
   const { membershipId, role } = useSession();
   const dispatch = useDispatch();
+  const isMotionReduced = useIsMotionReduced();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const linking = useLinkingOptions(role, incomingLinks, navigation);
@@ -44,10 +46,17 @@ export default function MemberNavigator({ incomingLinks }) {
             key={name}
             name={name}
             component={component}
-            options={{ animation: isModal ? 'slide_from_bottom' : 'default' }}
+            options={{ animation: getAnimation(isModal, isMotionReduced) }}
           />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function getAnimation(isModal, isMotionReduced) {
+  if (isMotionReduced) {
+    return 'fade';
+  }
+  return isModal ? 'slide_from_bottom' : 'default';
 }

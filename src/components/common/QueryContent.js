@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectIsOnline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme/layout';
@@ -19,11 +20,13 @@ export default function QueryContent({ query, skeletonShape, noAccessTitle, chil
   const { formatElapsedTime } = useFormatter();
   const isOnline = useSelector(selectIsOnline);
   const { currentData: data, error, isFetching, refetch } = query;
+  const hasLoadFailed = Boolean(error) && !data && !isFetching;
+  useAnnouncement(hasLoadFailed && translateError(t, error));
 
   if (isAccessError(error)) {
     return <EmptyState icon="lock-closed-outline" tone="neutral" title={noAccessTitle ?? translateError(t, error)} />;
   }
-  if (!data && error && !isFetching) {
+  if (hasLoadFailed) {
     return (
       <EmptyState
         icon={error.status === 0 ? 'cloud-offline-outline' : 'alert-circle-outline'}

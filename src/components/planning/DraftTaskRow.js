@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sizes, spacing } from '../../theme/layout';
 import AppText from '../common/AppText';
 import DateSheet from '../common/DateSheet';
@@ -25,6 +26,7 @@ export default function DraftTaskRow({ task, plannedTask, today, moveOutDate, de
   const lastDueDate = task.due_date ?? plannedTask?.last_due_date;
   const hasError = isDueDateOutOfRange(task, moveOutDate, deadline);
   const countExistingTasks = (userId) => plannedTask?.existing_task_counts[userId] ?? 0;
+  useAnnouncement(hasError && t('errors.due_date_out_of_range'));
 
   return (
     <View>

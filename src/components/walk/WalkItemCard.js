@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   action: {
     minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     marginVertical: -10,
     alignItems: 'flex-end',
     justifyContent: 'center',

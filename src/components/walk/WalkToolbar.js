@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { contentColumn, radii, spacing } from '../../theme/layout';
+import { useIsMotionReduced } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeContext';
 import { getProgress } from '../../utils/walkDraft';
 import { getRoomLabel } from '../../utils/walkRooms';
@@ -17,6 +18,7 @@ const CURRENT_CHIP_OFFSET = 120;
 export default function WalkToolbar({ draft, isSaved, onOpenRoom }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef(null);
   const { checkedCount, itemCount } = getProgress(draft);
   const progressText = t('walk.progress', { checkedCount, itemCount });
@@ -24,7 +26,7 @@ export default function WalkToolbar({ draft, isSaved, onOpenRoom }) {
   // A chip gains its count when its room opens, so that always causes a layout event.
   function handleChipLayout(room, { x }) {
     if (room === draft.currentRoom) {
-      scrollViewRef.current?.scrollTo({ x: Math.max(0, x - CURRENT_CHIP_OFFSET) });
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, x - CURRENT_CHIP_OFFSET), animated: !isMotionReduced });
     }
   }
 
