@@ -23,7 +23,7 @@ export default function SessionActions({ signOutVariant }) {
         label={t('common.signOut')}
         onPress={() => (pendingCount > 0 ? setSheetName('signOut') : dispatch(signOut()))}
       />
-      <Button variant="link" label={t('account.deletion.title')} onPress={() => setSheetName('deletion')} />
+      <Button variant="dangerLink" label={t('account.deletion.title')} onPress={() => setSheetName('deletion')} />
       {sheetName === 'signOut' && (
         <ConfirmSheet
           isDestructive

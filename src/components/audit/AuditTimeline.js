@@ -43,7 +43,7 @@ export default function AuditTimeline({ turn }) {
   return (
     <Card style={styles.card}>
       {queuedNotes.map(renderEntry)}
-      <QueryContent query={auditQuery} skeletonShape="rows">
+      <QueryContent query={auditQuery} skeletonShape="inline">
         {() => serverEntries.map(renderEntry)}
       </QueryContent>
       <NextPageButton query={auditQuery} />

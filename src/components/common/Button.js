@@ -6,7 +6,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `variant` is primary, secondary, tinted, danger or link. `onPress` receives no event. */
+/** `variant` is primary, secondary, tinted, danger, link or dangerLink. `onPress` receives no event. */
 export default function Button({
   label,
   icon,
@@ -24,6 +24,7 @@ export default function Button({
     tinted: { backgroundColor: tones.blue.tint, color: 'blue' },
     danger: { backgroundColor: colors.danger, color: 'onPrimary' },
     link: { backgroundColor: 'transparent', color: 'blue' },
+    dangerLink: { backgroundColor: 'transparent', color: 'red' },
   }[variant];
 
   return (
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 14,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radii.button,
   },

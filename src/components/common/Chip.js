@@ -11,10 +11,13 @@ export default function Chip({ label, detail, icon, isSelected, role = 'radio', 
   const { colors } = useTheme();
   const stateProps = role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   const color = isSelected ? 'onPrimary' : 'text';
+  const chipColors = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.input, borderColor: colors.border };
 
   return (
     <Touchable role={role} style={styles.touchTarget} {...stateProps} {...touchableProps}>
-      <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.input }]}>
+      <View style={[styles.chip, chipColors]}>
         <AppText variant="metadata" color={color} style={styles.label}>
           {label}
         </AppText>
@@ -36,7 +39,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
+    borderWidth: 1,
     borderRadius: radii.round,
   },
   label: { flexShrink: 1, fontSize: 14, fontWeight: '600' },

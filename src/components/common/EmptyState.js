@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   text: { textAlign: 'center' },
-  action: { minWidth: 200, marginTop: 12 },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: 12, paddingHorizontal: 18 },
 });

@@ -9,6 +9,7 @@ import { spacing } from '../../theme/layout';
 import { isAccessError, translateError } from '../../utils/errors';
 import AppText from './AppText';
 import EmptyState from './EmptyState';
+import NoAccessState from './NoAccessState';
 import Skeleton from './Skeleton';
 
 /**
@@ -24,7 +25,7 @@ export default function QueryContent({ query, skeletonShape, noAccessTitle, chil
   useAnnouncement(hasLoadFailed && translateError(t, error));
 
   if (isAccessError(error)) {
-    return <EmptyState icon="lock-closed-outline" tone="neutral" title={noAccessTitle ?? translateError(t, error)} />;
+    return <NoAccessState title={noAccessTitle ?? translateError(t, error)} />;
   }
   if (hasLoadFailed) {
     return (

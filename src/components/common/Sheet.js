@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { contentColumn, MODAL_ORIENTATIONS, radii, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import AppText from './AppText';
@@ -33,6 +34,7 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
   const translateY = useSlideIn();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  useAnnouncement(isConfirmingDiscard && t('common.discardTitle'));
 
   return (
     <Modal
@@ -69,7 +71,7 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
             <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           ) : (

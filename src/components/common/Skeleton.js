@@ -7,16 +7,26 @@ import Card from './Card';
 
 const TITLE_WIDTHS = ['45%', '60%', '38%', '52%'];
 
-/** Stands in for content on its first load. `shape` is cards, rows, or summary (a summary card above rows). */
-export default function Skeleton({ shape = 'cards', style }) {
+/**
+ * Stands in for content on its first load. `shape` is cards, rows, summary (a summary card above rows), or
+ * inline (bare rows, for a parent that has its own padding).
+ */
+export default function Skeleton({ shape = 'cards' }) {
   const { t } = useTranslation();
   const fill = { backgroundColor: useTheme().colors.border };
+  const isInline = shape === 'inline';
+  const Item = isInline ? View : Card;
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.container, style]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.container, isInline && styles.inline]}
+    >
       {shape === 'summary' && <View style={[styles.summary, fill]} />}
       {TITLE_WIDTHS.map((width) => (
-        <Card key={width}>
+        <Item key={width}>
           <View style={styles.row}>
             {shape !== 'cards' && <View style={[styles.tile, fill]} />}
             <View style={styles.lines}>
@@ -25,7 +35,7 @@ export default function Skeleton({ shape = 'cards', style }) {
             </View>
           </View>
           {shape === 'cards' && <View style={[styles.block, fill]} />}
-        </Card>
+        </Item>
       ))}
     </View>
   );
@@ -33,6 +43,7 @@ export default function Skeleton({ shape = 'cards', style }) {
 
 const styles = StyleSheet.create({
   container: { ...contentColumn, flexShrink: 1, gap: spacing.cardGap, padding: spacing.gutter, overflow: 'hidden' },
+  inline: { gap: 20, paddingHorizontal: 0 },
   summary: { height: 200, borderRadius: radii.summaryCard },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   tile: { width: 36, height: 36, borderRadius: radii.input },

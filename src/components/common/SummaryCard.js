@@ -1,16 +1,21 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { summaryTheme } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { ThemeContext, useTheme } from '../../theme/ThemeContext';
 
-/** The dark card with a screen's headline figure. Its children get light-on-dark colours from the theme. */
+/**
+ * The dark card with a screen's headline figure. Its children get light-on-dark colours from the theme, whose
+ * `pageTheme` is for a sheet that they open.
+ */
 export default function SummaryCard({ children }) {
-  const { colors } = useTheme();
+  const pageTheme = useTheme();
+  const theme = useMemo(() => ({ ...summaryTheme, pageTheme }), [pageTheme]);
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.summaryCard }]}>
-      <ThemeContext value={summaryTheme}>{children}</ThemeContext>
+    <View style={[styles.card, { backgroundColor: pageTheme.colors.summaryCard }]}>
+      <ThemeContext value={theme}>{children}</ThemeContext>
     </View>
   );
 }

@@ -8,10 +8,10 @@ import ListGroup from '../common/ListGroup';
 import OptionRow from '../common/OptionRow';
 
 const KIND_ICONS = {
-  turns: 'grid',
+  turns: 'albums',
   tasks: 'hammer',
   punch_items: 'checkbox',
-  walks: 'footsteps',
+  walks: 'walk',
   audit_entries: 'time',
   units: 'home',
 };

@@ -44,7 +44,7 @@ export default function PropertyChoiceSheet({ group, onChoose, onClose }) {
             autoCapitalize="words"
           />
         )}
-        <QueryContent query={propertiesQuery} skeletonShape="rows">
+        <QueryContent query={propertiesQuery} skeletonShape="inline">
           {({ items }) => items.filter(({ archived }) => !archived).map(renderOption)}
         </QueryContent>
       </View>

@@ -17,6 +17,7 @@ export default function RowsSheet({ title, items, totalCount, renderItem, onClos
       onClose={onClose}
     >
       <FlatList
+        tabIndex={0}
         data={items}
         renderItem={renderItem}
         ItemSeparatorComponent={Divider}

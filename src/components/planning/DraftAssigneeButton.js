@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 import TradeTile from '../task/TradeTile';
@@ -16,7 +17,7 @@ export default function DraftAssigneeButton({ task, assigneeId, existingTaskCoun
   const assigneeName = useMemberName(assigneeId);
   const workloadTexts = [
     isOverCapacity && t('planning.task.overCapacity'),
-    existingTaskCount > 0 && t('planning.task.workload', { count: existingTaskCount }),
+    existingTaskCount > 0 && preventLineBreaks(t('planning.task.workload', { count: existingTaskCount })),
   ].filter(Boolean);
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sizes, spacing } from '../../theme/layout';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import AppText from '../common/AppText';
 import DateSheet from '../common/DateSheet';
 import Icon from '../common/Icon';
@@ -64,7 +65,8 @@ export default function DraftTaskRow({ task, plannedTask, today, moveOutDate, de
           assigneeId={assigneeId}
           isClearable={task.trade !== 'inspection'}
           getDetail={
-            plannedTask && ((member) => t('planning.task.workload', { count: countExistingTasks(member.user_id) }))
+            plannedTask &&
+            ((member) => preventLineBreaks(t('planning.task.workload', { count: countExistingTasks(member.user_id) })))
           }
           onSelect={(userId) => onEdit({ assignee_id: userId })}
           onClose={closeSheet}

@@ -42,6 +42,6 @@ export default function TemplateCard({ template, onPress }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   titles: { flex: 1, gap: 2 },
-  tasks: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  tasks: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   task: { alignItems: 'center', gap: 4 },
 });

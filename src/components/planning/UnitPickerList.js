@@ -78,7 +78,7 @@ export default function UnitPickerList({
           icon="search-outline"
           tone="neutral"
           title={t('planning.units.noMatch')}
-          action={{ variant: 'secondary', label: t('planning.units.showAll'), onPress: onClearSearch }}
+          action={{ variant: 'tinted', label: t('planning.units.showAll'), onPress: onClearSearch }}
         />
       }
     />

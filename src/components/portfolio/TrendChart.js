@@ -7,7 +7,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatDecimal } from '../../utils/portfolio';
 
-const CHART_HEIGHT = 124;
+const CHART_HEIGHT = 132;
+const AXIS_STEP_DAYS = 2;
 
 export default function TrendChart({ weeks, targetDays }) {
   const { t } = useTranslation();
@@ -35,8 +36,8 @@ export default function TrendChart({ weeks, targetDays }) {
           labelStrategy="skip"
           labelMinGap={24}
           yDomain={{
-            min: Math.max(0, Math.floor(Math.min(...values, targetDays) - 0.5)),
-            max: Math.ceil(Math.max(...values, targetDays) + 0.5),
+            min: Math.max(0, Math.floor((Math.min(...values, targetDays) - 0.5) / AXIS_STEP_DAYS) * AXIS_STEP_DAYS),
+            max: Math.ceil((Math.max(...values, targetDays) + 0.5) / AXIS_STEP_DAYS) * AXIS_STEP_DAYS,
             nice: true,
           }}
           formatYLabel={(days) => t('portfolio.trend.axisDays', { days: Number(formatDecimal(days)) })}
@@ -57,5 +58,5 @@ export default function TrendChart({ weeks, targetDays }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, marginHorizontal: -10, marginVertical: -10, pointerEvents: 'none' },
+  chart: { height: CHART_HEIGHT, marginLeft: -10, marginRight: -4, marginVertical: -10, pointerEvents: 'none' },
 });

@@ -28,7 +28,7 @@ export default function PropertyFilter() {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText variant="metadata" numberOfLines={1} style={styles.name}>
+        <AppText variant="metadata" numberOfLines={2} style={styles.name}>
           {selectedName}
         </AppText>
         <Icon name="chevron-down" size={14} color="secondaryText" />

@@ -11,6 +11,7 @@ export default function RentField(fieldProps) {
     <FormField
       label={t('units.form.rent')}
       rules={{ validate: (text) => parseRent(text) !== null || t('units.form.rentInvalid') }}
+      prefix="$"
       inputMode="decimal"
       maxLength={11}
       {...fieldProps}

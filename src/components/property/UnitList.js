@@ -35,7 +35,7 @@ export default function UnitList({ property, units, searchText, onClearSearch, o
       icon="search-outline"
       tone="neutral"
       title={t('units.noMatch')}
-      action={{ label: t('units.showAll'), variant: 'secondary', onPress: onClearSearch }}
+      action={{ label: t('units.showAll'), variant: 'tinted', onPress: onClearSearch }}
     />
   ) : (
     <EmptyState

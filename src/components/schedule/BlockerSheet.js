@@ -34,7 +34,7 @@ export default function BlockerSheet({ action, blocker, task, onClose }) {
   }
   return (
     <ConfirmSheet
-      title={t('schedule.blocking.clear')}
+      title={t('turn.blocker.clearTitle')}
       message={t('schedule.blocking.clearMessage', { number: blocker.unit_number })}
       confirmLabel={t('schedule.blocking.clear')}
       onConfirm={() => clearBlocker({ turnId }).unwrap()}

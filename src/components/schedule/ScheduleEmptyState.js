@@ -11,9 +11,10 @@ export default function ScheduleEmptyState({ onClearFilter, ...emptyStateProps }
   }
   return (
     <EmptyState
-      icon="funnel-outline"
+      icon="search-outline"
+      tone="neutral"
       title={t('schedule.filter.noMatch')}
-      action={{ label: t('schedule.filter.clear'), onPress: onClearFilter }}
+      action={{ variant: 'tinted', label: t('schedule.filter.clear'), onPress: onClearFilter }}
     />
   );
 }

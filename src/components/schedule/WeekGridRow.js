@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { sizes } from '../../theme/layout';
+import { sizes, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeContext';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
@@ -11,6 +11,8 @@ import TaskTile from '../task/TaskTile';
 
 export const UNIT_COLUMN_WIDTH = 72;
 
+const MAX_TILE_SIZE = 32;
+const TILE_WIDTH_RATIO = 0.72;
 const STAGES_WITH_DAY_COUNT = ['vacant', 'in_progress', 'inspection'];
 
 /** One row of buildWeekGrid. `startsProperty` puts the property's name above it. */
@@ -19,6 +21,8 @@ export default function WeekGridRow({ row: { turn, cells }, todayIndex, startsPr
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
+  const columnWidth = (useWindowDimensions().width - 2 * spacing.gutter - UNIT_COLUMN_WIDTH) / cells.length;
+  const tileSize = Math.min(MAX_TILE_SIZE, Math.floor(columnWidth * TILE_WIDTH_RATIO));
   const unitName = t('common.unit', { number: turn.unit_number });
 
   const describeTask = (task) =>
@@ -59,7 +63,7 @@ export default function WeekGridRow({ row: { turn, cells }, todayIndex, startsPr
                 onPress={() => onEditTask({ turnId: turn.turn_id, taskId: task.id })}
                 style={styles.task}
               >
-                <TaskTile task={task} isBlocking={task.blocking} />
+                <TaskTile task={task} isBlocking={task.blocking} size={tileSize} />
               </Touchable>
             ))}
           </View>

@@ -56,7 +56,7 @@ function useSyncStatus() {
 }
 
 const styles = StyleSheet.create({
-  container: { ...contentColumn, paddingHorizontal: spacing.gutter, paddingTop: spacing.cardGap },
+  container: { ...contentColumn, paddingHorizontal: spacing.gutter, paddingTop: spacing.cardGap, paddingBottom: 4 },
   pill: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

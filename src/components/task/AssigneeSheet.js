@@ -48,7 +48,7 @@ export default function AssigneeSheet({ trade, assigneeId, isClearable = true, g
       onClose={onClose}
       footer={error && <Banner tone="red" message={translateError(t, error)} />}
     >
-      <QueryContent query={membersQuery} skeletonShape="rows">
+      <QueryContent query={membersQuery} skeletonShape="inline">
         {({ items }) => (
           <View role="radiogroup" aria-label={t('common.assignTo')}>
             {listCandidates(items, trade).map((member) => (

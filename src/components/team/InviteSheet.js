@@ -35,7 +35,7 @@ export default function InviteSheet({ invite, properties, onClose }) {
     <Sheet
       title={t('team.invite.pending')}
       onClose={onClose}
-      footer={<Button variant="secondary" label={t('team.invite.revoke')} onPress={() => setIsRevoking(true)} />}
+      footer={<Button variant="dangerLink" label={t('team.invite.revoke')} onPress={() => setIsRevoking(true)} />}
     >
       <InviteDetails invite={invite} properties={properties} />
     </Sheet>

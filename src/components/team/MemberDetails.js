@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MANAGER_ROLES } from '../../config/roles';
 import { useSession } from '../../hooks/useSession';
 import { composeEmail } from '../../utils/email';
 import { callPhone } from '../../utils/phone';
@@ -20,6 +21,8 @@ export default function MemberDetails({ member, properties }) {
   const navigation = useNavigation();
   const { userId, role } = useSession();
   const isSelf = member.user_id === userId;
+  // A worker without properties can still be given work at any of them.
+  const hasPropertiesRow = MANAGER_ROLES.includes(member.role) || member.property_ids.length > 0;
   const emptyPropertiesText = member.role === 'pm' ? t('common.allProperties') : t('team.access.noProperties');
 
   return (
@@ -52,11 +55,13 @@ export default function MemberDetails({ member, properties }) {
             leading={<IconTile icon="construct" />}
           />
         )}
-        <ListRow
-          title={t('team.access.properties')}
-          subtitle={describeProperties(t, member.property_ids, properties) || emptyPropertiesText}
-          leading={<IconTile icon="business" />}
-        />
+        {hasPropertiesRow && (
+          <ListRow
+            title={t('team.access.properties')}
+            subtitle={describeProperties(t, member.property_ids, properties) || emptyPropertiesText}
+            leading={<IconTile icon="business" />}
+          />
+        )}
         <ListRow
           title={t('team.member.capacity')}
           subtitle={t('team.member.capacityValue', { count: member.daily_capacity })}

@@ -16,7 +16,7 @@ export default function MemberTasks({ userId, formatTitle, onOpenTurn }) {
   const tasksQuery = useListMemberTasksQuery(userId);
 
   return (
-    <QueryContent query={tasksQuery} skeletonShape="rows">
+    <QueryContent query={tasksQuery} skeletonShape="inline">
       {({ items, total_count: totalCount }) =>
         totalCount > 0 && (
           <>

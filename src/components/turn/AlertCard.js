@@ -13,7 +13,7 @@ export default function AlertCard({ icon, tone, title, detail, action }) {
       <IconTile icon={icon} tone={tone} />
       <View accessible style={styles.texts}>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="metadata">{detail}</AppText>
+        {Boolean(detail) && <AppText variant="metadata">{detail}</AppText>}
       </View>
       {action && <Button variant="tinted" style={styles.button} {...action} />}
     </Card>
@@ -21,7 +21,8 @@ export default function AlertCard({ icon, tone, title, detail, action }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', padding: 12 },
-  texts: { flexGrow: 1, flexBasis: 120 },
-  button: { minHeight: sizes.touchTarget },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 12 },
+  // The texts take a shared row's free space, and a button that wraps fills its own row.
+  texts: { flexGrow: 1000, flexBasis: 140 },
+  button: { flexGrow: 1, minHeight: sizes.touchTarget, paddingHorizontal: 14 },
 });

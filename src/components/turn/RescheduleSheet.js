@@ -68,7 +68,7 @@ export default function RescheduleSheet({ turn, mode, ...sheetProps }) {
         />
       )}
       {preview?.reason_required && <ReasonField form={form} />}
-      <QueryContent query={{ ...previewQuery, currentData: preview }} skeletonShape="rows">
+      <QueryContent query={{ ...previewQuery, currentData: preview }} skeletonShape="inline">
         {() => <ReschedulePreview turn={turn} preview={preview} />}
       </QueryContent>
     </FormSheet>

@@ -12,11 +12,11 @@ import TaskDueDateSheet from './TaskDueDateSheet';
 import TaskScopeSheet from './TaskScopeSheet';
 
 /** Lets a manager open, reassign, reschedule, reopen or withdraw one task, or call its assignee. */
-export default function TaskEditSheet({ turnId, taskId, onClose }) {
+export default function TaskEditSheet({ turnId, taskId, initialEditName, onClose }) {
   const { t } = useTranslation();
   const turnQuery = useGetTurnQuery(turnId);
   const [updateTask] = useUpdateTaskMutation();
-  const [editName, setEditName] = useState(null);
+  const [editName, setEditName] = useState(initialEditName);
   const turn = turnQuery.currentData;
   const task = useTasksWithMutations(turn?.tasks ?? [], turn?.requestedAt).find(({ id }) => id === taskId);
 
@@ -69,7 +69,7 @@ export default function TaskEditSheet({ turnId, taskId, onClose }) {
           onClose={onClose}
         >
           {/* A cached turn that predates the task counts as not loaded. */}
-          <QueryContent query={{ ...turnQuery, currentData: task && turn }} skeletonShape="rows">
+          <QueryContent query={{ ...turnQuery, currentData: task && turn }} skeletonShape="inline">
             {() => <TaskActionList turn={turn} task={task} onEdit={setEditName} onClose={onClose} />}
           </QueryContent>
         </Sheet>

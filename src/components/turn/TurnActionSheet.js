@@ -23,13 +23,16 @@ const FORM_SHEETS = {
   setBlocker: SetBlockerSheet,
 };
 
-/** The sheet of the action `name` on `turn`. The task action takes `taskId`; advance and rollback take `stage`. */
-export default function TurnActionSheet({ name, taskId, ...sheetProps }) {
+/**
+ * The sheet of the action `name` on `turn`. The task action takes `taskId` and may take `initialEditName`;
+ * advance and rollback take `stage`.
+ */
+export default function TurnActionSheet({ name, taskId, initialEditName, ...sheetProps }) {
   const { turn, onClose } = sheetProps;
 
   switch (name) {
     case 'task':
-      return <TaskEditSheet turnId={turn.id} taskId={taskId} onClose={onClose} />;
+      return <TaskEditSheet turnId={turn.id} taskId={taskId} initialEditName={initialEditName} onClose={onClose} />;
     case 'note':
       return (
         <NoteSheet

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isUnfinished } from '../../config/tasks';
+import { isUnfinished, TRADE_ICONS } from '../../config/tasks';
 import { useFormatter } from '../../hooks/useFormatter';
 import AlertCard from './AlertCard';
 import { describeBlocker, describeForecast } from './turnText';
@@ -9,6 +9,7 @@ export default function TurnAlerts({ turn, onOpenSheet }) {
   const { t } = useTranslation();
   const { formatDate, formatTimestamp } = useFormatter();
   const isAtRisk = turn.risk === 'at_risk' || turn.risk === 'move_in_at_risk';
+  const declinedTasks = turn.tasks.filter(({ status }) => status === 'declined');
   const rescheduleAction = { label: t('turn.actions.reschedule'), onPress: () => onOpenSheet('reschedule') };
 
   return (
@@ -26,6 +27,22 @@ export default function TurnAlerts({ turn, onOpenSheet }) {
           }}
         />
       )}
+      {declinedTasks.map((task) => (
+        <AlertCard
+          key={task.id}
+          icon={TRADE_ICONS[task.trade]}
+          tone="red"
+          title={t('schedule.causes.task_declined', {
+            trade: t(`trades.${task.trade}`),
+            name: task.declined_by_name || t('common.formerUser'),
+          })}
+          detail={task.decline_reason && t('audit.quote', { text: task.decline_reason })}
+          action={{
+            label: t('turn.task.reassign'),
+            onPress: () => onOpenSheet('task', { taskId: task.id, initialEditName: 'assignee' }),
+          }}
+        />
+      ))}
       {(isAtRisk || turn.delay) && (
         <AlertCard
           icon="time"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isUnfinished } from '../../config/tasks';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSession } from '../../hooks/useSession';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import AppText from '../common/AppText';
 import ListRow from '../common/ListRow';
 import PendingMarker from '../sync/PendingMarker';
@@ -22,7 +23,7 @@ export default function TurnTaskRow({ task, today, onPress }) {
     <ListRow
       title={[t(`trades.${task.trade}`), task.scope].filter(Boolean).join(' · ')}
       titleColor={task.status === 'withdrawn' ? 'secondaryText' : 'text'}
-      subtitle={`${describeAssignee(task, t, userId)} · ${formatDate(task.due_date)}`}
+      subtitle={`${describeAssignee(task, t, userId)} · ${preventLineBreaks(formatDate(task.due_date))}`}
       leading={<TradeTile trade={task.trade} status={task.status} />}
       trailing={
         <View style={styles.status}>

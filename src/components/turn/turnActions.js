@@ -19,7 +19,7 @@ export function listTurnActions(turn, t, openSheet, extraActions) {
     onPress: () => openSheet('advance', { stage }),
   });
 
-  return [
+  const stageActions = [
     nextStage && createAdvanceAction(nextStage, 'arrow-forward-circle'),
     isOpen && turn.stage !== 'ready' && createAdvanceAction('ready', 'checkmark-circle'),
     rollbackStage && {
@@ -28,6 +28,8 @@ export function listTurnActions(turn, t, openSheet, extraActions) {
       onPress: () => openSheet('rollback', { stage: rollbackStage }),
     },
     isOpen && createAction(turn.blocked ? 'clearBlocker' : 'setBlocker', 'flag'),
+  ];
+  const editActions = [
     turn.stage !== 'cancelled' && {
       label: turn.lease_date ? t('turn.lease.change') : t('turn.lease.enter'),
       icon: 'key',
@@ -38,7 +40,10 @@ export function listTurnActions(turn, t, openSheet, extraActions) {
     isOpen && { ...createAction('moveOut', 'exit'), subtitle: t('turn.actions.moveOutHint') },
     isOpen && createAction('deadline', 'alarm'),
     createAction('rent', 'cash'),
-    ...extraActions,
-    isOpen && { ...createAction('cancel', 'close-circle'), isDestructive: true },
-  ].filter(Boolean);
+  ];
+  const cancelAction = isOpen && { ...createAction('cancel', 'close-circle'), isDestructive: true };
+
+  return [stageActions, editActions, extraActions, [cancelAction]].flatMap((group) =>
+    group.filter(Boolean).map((action, index) => ({ ...action, startsGroup: index === 0 })),
+  );
 }

@@ -28,7 +28,7 @@ export function listTaskFlags(t, task) {
   }
   const overdueLabel = t('work.flags.overdue', { count: countDays(task.due_date, task.today) });
   return [
-    isOverdue(task) && { tone: 'red', icon: 'alarm', label: overdueLabel },
+    isOverdue(task) && { tone: 'red', icon: 'alert-circle', label: overdueLabel },
     task.rework_count > 0 && { tone: 'amber', icon: 'arrow-undo', label: t('work.flags.rework') },
     task.inspection_failed_at && { tone: 'amber', icon: 'close-circle', label: t('work.flags.inspectionFailed') },
   ].filter(Boolean);

@@ -64,7 +64,7 @@ export default function AccountScreen({ navigation }) {
   return (
     <Screen title={t('tabs.Account')} subtitle={accountQuery.data?.organization.name}>
       <ScrollContent onRefresh={() => Promise.all([accountQuery.refetch(), membershipsQuery.refetch()])}>
-        <QueryContent query={accountQuery} skeletonShape="rows">
+        <QueryContent query={accountQuery} skeletonShape="inline">
           {renderAccount}
         </QueryContent>
         <AppearanceSettings />

@@ -31,7 +31,7 @@ export default function MoreScreen({ navigation }) {
           {renderRow('Properties', 'business', 'blue')}
           {renderRow('Team', 'people', 'violet')}
           {renderRow('Templates', 'copy', 'amber')}
-          {renderRow('Import', 'cloud-upload', 'green')}
+          {renderRow('Import', 'document-text', 'green')}
         </ListGroup>
         <SectionHeader title={t('common.you')} />
         <ListGroup>

@@ -16,7 +16,7 @@ import TaskEditSheet from '../../components/turn/TaskEditSheet';
 import { usePropertyFilter } from '../../hooks/usePropertyFilter';
 import { useWeekPrinting } from '../../hooks/useWeekPrinting';
 import { useGetScheduleWeekQuery, useListBlockersQuery } from '../../store/api/scheduleApi';
-import { spacing } from '../../theme/layout';
+import { contentColumn, spacing } from '../../theme/layout';
 import { findMonday } from '../../utils/dates';
 
 export default function ScheduleScreen() {
@@ -98,5 +98,5 @@ export default function ScheduleScreen() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.cardGap },
+  toolbar: { ...contentColumn, paddingHorizontal: spacing.gutter, paddingBottom: spacing.cardGap },
 });

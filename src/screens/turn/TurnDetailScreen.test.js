@@ -239,6 +239,16 @@ describe('task actions', () => {
     expect(await findRequestData(server, TASK_ROUTE)).toEqual({ assignee_id: 'user-3' });
   });
 
+  it('reassigns a declined task from its alert', async () => {
+    const task = createTurnTask({ status: 'declined', assignee_id: null, declined_by_name: 'Luis Vega' });
+    const { user, server } = await renderTurnDetail({ tasks: [task] }, { [TASK_ROUTE]: {} });
+    await pressButtons(user, 'Reassign');
+
+    await user.press(await screen.findByRole('radio', { name: /Ana Ruiz/ }));
+
+    expect(await findRequestData(server, TASK_ROUTE)).toEqual({ assignee_id: 'user-3' });
+  });
+
   it('moves a task past the deadline with a reason', async () => {
     const { user, server } = await renderTurnDetail({}, { [TASK_ROUTE]: {} });
     await pressButtons(user, /Maintenance/, /Reschedule/, 'Monday, January 18');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../components/common/EmptyState';
+import NoAccessState from '../../components/common/NoAccessState';
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
 import WalkRecord from '../../components/walk/WalkRecord';
@@ -16,7 +16,7 @@ export default function WalkDetailScreen({ route }) {
     return (
       <Screen title={t('walk.history.title')}>
         <QueryContent query={query} skeletonShape="rows">
-          {() => <EmptyState icon="walk" tone="neutral" title={t('errors.not_found')} />}
+          {() => <NoAccessState />}
         </QueryContent>
       </Screen>
     );

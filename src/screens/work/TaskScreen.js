@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/common/Button';
-import EmptyState from '../../components/common/EmptyState';
+import NoAccessState from '../../components/common/NoAccessState';
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
 import TaskActionSheet from '../../components/work/TaskActionSheet';
@@ -46,7 +46,7 @@ export default function TaskScreen({ route }) {
           isOwn || isManager ? (
             <TaskContent key={task.id} task={task} actions={actions} onRefresh={taskQuery.refetch} />
           ) : (
-            <EmptyState icon="lock-closed-outline" tone="neutral" title={noAccessTitle} />
+            <NoAccessState title={noAccessTitle} />
           )
         }
       </QueryContent>
