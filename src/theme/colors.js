@@ -58,5 +58,6 @@ export const darkTheme = {
 /** The theme of content on a summary card, which is dark in both themes. */
 export const summaryTheme = {
   ...darkTheme,
+  tones: { ...DARK_TONES, neutral: { text: '#cbd5e1', tint: '#2b364d' }, blue: { text: '#7db1ff', tint: '#20345a' } },
   colors: { ...darkTheme.colors, border: '#2b364d', input: '#334155', secondaryText: '#a8b3c7' },
 };

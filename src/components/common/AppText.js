@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { typography } from '../../theme/typography';
 
 const SECONDARY_VARIANTS = ['metadata', 'label', 'caption'];
-const MAX_FONT_SCALES = { figure: 1.2, display: 1.4, title: 1.6 };
+const MAX_FONT_SCALES = { figure: 1.2, display: 1.4, title: 1.6, cardTitle: 1.8, badge: 1.6 };
 
 /** `variant` is a key of `typography`. `color` names a theme colour or a tone. */
 export default function AppText({ variant = 'body', color, style, ...textProps }) {

@@ -19,8 +19,8 @@ export default function FloatingButton({ label, onPress }) {
       style={[styles.button, { backgroundColor: colors.text, boxShadow: `0 6px 16px ${colors.shadow}` }]}
     >
       <Icon name="add" color="page" />
-      <AppText variant="strong" color="page">
-        {label}
+      <AppText variant="strong" color="page" maxFontSizeMultiplier={1.4}>
+{label}
       </AppText>
     </Touchable>
   );
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     bottom: spacing.gutter,
     minHeight: 52,
+    maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,6 +11,7 @@ import { isAccessError, translateError } from '../../utils/errors';
 import AppText from './AppText';
 import EmptyState from './EmptyState';
 import NoAccessState from './NoAccessState';
+import ScrollContent from './ScrollContent';
 import Skeleton from './Skeleton';
 
 /**
@@ -24,18 +26,19 @@ export default function QueryContent({ query, skeletonShape, noAccessTitle, chil
   const hasLoadFailed = Boolean(error) && !data && !isFetching;
   useAnnouncement(hasLoadFailed && translateError(t, error));
 
+  // Inline content is inside a scroll view already.
+  const Container = skeletonShape === 'inline' ? Fragment : ScrollContent;
+
   if (isAccessError(error)) {
-    return <NoAccessState title={noAccessTitle ?? translateError(t, error)} />;
+    return <Container><NoAccessState title={noAccessTitle ?? translateError(t, error)} /></Container>;
   }
   if (hasLoadFailed) {
     return (
-      <EmptyState
-        icon={error.status === 0 ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      <Container><EmptyState icon={error.status === 0 ? 'cloud-offline-outline' : 'alert-circle-outline'}
         tone="red"
         title={t('common.loadFailed')}
         message={translateError(t, error)}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: refetch }}
-      />
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: refetch }} /></Container>
     );
   }
   if (!data) {

@@ -34,7 +34,7 @@ export default function SegmentedControl({ options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.button },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.button },
   touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: radii.button - 3 },
   label: { fontWeight: '600', textAlign: 'center' },

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: 6,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 4 },
   content: { gap: spacing.cardPadding, paddingHorizontal: spacing.gutter, paddingVertical: 4 },
   footer: { gap: spacing.cardGap, paddingHorizontal: spacing.gutter, paddingTop: spacing.cardPadding },
 });

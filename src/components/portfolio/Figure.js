@@ -31,7 +31,7 @@ export default function Figure({ name, value, detail, tone }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '24%',
     maxWidth: '100%',
     paddingHorizontal: 11,
     paddingVertical: 9,

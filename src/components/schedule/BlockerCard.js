@@ -71,6 +71,6 @@ export default function BlockerCard({ blocker, onOpenSheet }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  header: { marginVertical: -11, paddingVertical: 11 },
+  header: { alignItems: 'baseline', marginVertical: -11, paddingVertical: 11 },
   texts: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { contentColumn, spacing } from '../../theme/layout';
 import { buildWeekGrid } from '../../utils/week';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
+import ScrollContent from '../common/ScrollContent';
 import DateHeading from './DateHeading';
 import ScheduleEmptyState from './ScheduleEmptyState';
 import WeekGridRow, { UNIT_COLUMN_WIDTH } from './WeekGridRow';
@@ -23,16 +24,22 @@ export default function WeekGrid({ week, onEditTask, onRefresh, onClearFilter })
 
   if (rows.length === 0) {
     return (
-      <ScheduleEmptyState
-        icon="calendar-outline"
+      <ScrollContent onRefresh={onRefresh}><ScheduleEmptyState icon="calendar-outline"
         title={t('schedule.week.empty')}
         action={{ label: t('schedule.scheduleTurn'), icon: 'add', onPress: () => navigation.navigate('ScheduleTurn') }}
-        onClearFilter={onClearFilter}
-      />
+        onClearFilter={onClearFilter} /></ScrollContent>
     );
   }
 
-  const hasSeveralProperties = rows.some(({ turn }) => turn.property_name !== rows[0].turn.property_name);
+  const hasSeveralProperties = rows.some(({ turn }) => turn.property_name !== rows[0].turn.property_name);  const legend = (
+      <View aria-hidden style={styles.legend}>
+        {LEGEND_STATUSES.map((status) => (
+          <Badge key={status} tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+        ))}
+        <Badge tone="red" label={t('schedule.week.blocking')} />
+      </View>
+);
+
   return (
     <View style={styles.container}>
       <Card style={styles.grid}>
@@ -54,16 +61,11 @@ export default function WeekGrid({ week, onEditTask, onRefresh, onClearFilter })
               onEditTask={onEditTask}
             />
           )}
+          ListFooterComponent={legend}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
         />
       </Card>
-      <View aria-hidden style={styles.legend}>
-        {LEGEND_STATUSES.map((status) => (
-          <Badge key={status} tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
-        ))}
-        <Badge tone="red" label={t('schedule.week.blocking')} />
-      </View>
     </View>
   );
 }
@@ -72,12 +74,11 @@ const styles = StyleSheet.create({
   container: {
     ...contentColumn,
     flex: 1,
-    gap: spacing.cardGap,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.cardGap,
   },
   grid: { flex: 1, gap: 0, padding: 0 },
   header: { flexDirection: 'row', paddingLeft: UNIT_COLUMN_WIDTH },
   column: { flex: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4, paddingVertical: spacing.cardPadding },
 });

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: spacing.gutter,
-    borderRadius: radii.round,
+    paddingVertical: 8,
+    borderRadius: radii.sheet,
   },
   label: { flex: 1, fontWeight: '600' },
 });

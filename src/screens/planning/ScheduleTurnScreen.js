@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/common/EmptyState';
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
+import ScrollContent from '../../components/common/ScrollContent';
 import NoUnitsState from '../../components/planning/NoUnitsState';
 import ScheduleTurnForm from '../../components/planning/ScheduleTurnForm';
 import { usePropertyFilter } from '../../hooks/usePropertyFilter';
@@ -46,8 +47,7 @@ export default function ScheduleTurnScreen({ route, navigation }) {
   return (
     <Screen isModal title={t('planning.title')}>
       <QueryContent query={pendingQuery ?? propertiesQuery} skeletonShape="rows">
-        {() =>
-          initialProperty ? (
+        {() => (<ScrollContent>{initialProperty ? (
             <NoUnitsState onAdd={() => navigation.navigate('PropertyDetail', { propertyId: initialProperty.id })} />
           ) : (
             <EmptyState
@@ -55,10 +55,8 @@ export default function ScheduleTurnScreen({ route, navigation }) {
               title={t('properties.empty.title')}
               message={t('planning.noProperties')}
               action={{ label: t('properties.add'), icon: 'add', onPress: () => navigation.navigate('PropertyForm') }}
-            />
-          )
-        }
-      </QueryContent>
+            />)}</ScrollContent>)}
+</QueryContent>
     </Screen>
   );
 }

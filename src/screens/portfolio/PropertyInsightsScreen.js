@@ -24,16 +24,14 @@ export default function PropertyInsightsScreen({ route, navigation }) {
   const summary = insightsQuery.currentData?.summary;
 
   const renderEmptyState = () => (
-    <EmptyState
-      icon="stats-chart-outline"
+    <ScrollContent onRefresh={insightsQuery.refetch}><EmptyState icon="stats-chart-outline"
       title={t('portfolio.empty.title')}
       message={t('portfolio.insights.emptyMessage')}
       action={{
         label: t('schedule.scheduleTurn'),
         icon: 'add',
         onPress: () => navigation.navigate('ScheduleTurn', { propertyId }),
-      }}
-    />
+}} /></ScrollContent>
   );
 
   const renderInsights = (insights) => (
