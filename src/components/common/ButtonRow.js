@@ -10,13 +10,10 @@ export default function ButtonRow({ children }) {
   const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale };
 
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
-    </View>
+    <View style={styles.row}>{Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}</View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.cardGap },
-  
 });

@@ -20,7 +20,7 @@ export default function FloatingButton({ label, onPress }) {
     >
       <Icon name="add" color="page" />
       <AppText variant="strong" color="page" maxFontSizeMultiplier={1.4}>
-{label}
+        {label}
       </AppText>
     </Touchable>
   );

@@ -15,7 +15,7 @@ export default function ListRow({ title, titleColor, subtitle, leading, trailing
   return (
     <Container onPress={onPress && (() => onPress())} style={styles.row} {...containerProps}>
       {fontScale <= MAX_LEADING_FONT_SCALE && leading}
-<View style={styles.texts}>
+      <View style={styles.texts}>
         <AppText variant="strong" color={titleColor}>
           {title}
         </AppText>

@@ -30,15 +30,23 @@ export default function QueryContent({ query, skeletonShape, noAccessTitle, chil
   const Container = skeletonShape === 'inline' ? Fragment : ScrollContent;
 
   if (isAccessError(error)) {
-    return <Container><NoAccessState title={noAccessTitle ?? translateError(t, error)} /></Container>;
+    return (
+      <Container>
+        <NoAccessState title={noAccessTitle ?? translateError(t, error)} />
+      </Container>
+    );
   }
   if (hasLoadFailed) {
     return (
-      <Container><EmptyState icon={error.status === 0 ? 'cloud-offline-outline' : 'alert-circle-outline'}
-        tone="red"
-        title={t('common.loadFailed')}
-        message={translateError(t, error)}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: refetch }} /></Container>
+      <Container>
+        <EmptyState
+          icon={error.status === 0 ? 'cloud-offline-outline' : 'alert-circle-outline'}
+          tone="red"
+          title={t('common.loadFailed')}
+          message={translateError(t, error)}
+          action={{ label: t('common.retry'), icon: 'refresh', onPress: refetch }}
+        />
+      </Container>
     );
   }
   if (!data) {

@@ -24,21 +24,30 @@ export default function WeekGrid({ week, onEditTask, onRefresh, onClearFilter })
 
   if (rows.length === 0) {
     return (
-      <ScrollContent onRefresh={onRefresh}><ScheduleEmptyState icon="calendar-outline"
-        title={t('schedule.week.empty')}
-        action={{ label: t('schedule.scheduleTurn'), icon: 'add', onPress: () => navigation.navigate('ScheduleTurn') }}
-        onClearFilter={onClearFilter} /></ScrollContent>
+      <ScrollContent onRefresh={onRefresh}>
+        <ScheduleEmptyState
+          icon="calendar-outline"
+          title={t('schedule.week.empty')}
+          action={{
+            label: t('schedule.scheduleTurn'),
+            icon: 'add',
+            onPress: () => navigation.navigate('ScheduleTurn'),
+          }}
+          onClearFilter={onClearFilter}
+        />
+      </ScrollContent>
     );
   }
 
-  const hasSeveralProperties = rows.some(({ turn }) => turn.property_name !== rows[0].turn.property_name);  const legend = (
-      <View aria-hidden style={styles.legend}>
-        {LEGEND_STATUSES.map((status) => (
-          <Badge key={status} tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
-        ))}
-        <Badge tone="red" label={t('schedule.week.blocking')} />
-      </View>
-);
+  const hasSeveralProperties = rows.some(({ turn }) => turn.property_name !== rows[0].turn.property_name);
+  const legend = (
+    <View aria-hidden style={styles.legend}>
+      {LEGEND_STATUSES.map((status) => (
+        <Badge key={status} tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+      ))}
+      <Badge tone="red" label={t('schedule.week.blocking')} />
+    </View>
+  );
 
   return (
     <View style={styles.container}>
@@ -80,5 +89,11 @@ const styles = StyleSheet.create({
   grid: { flex: 1, gap: 0, padding: 0 },
   header: { flexDirection: 'row', paddingLeft: UNIT_COLUMN_WIDTH },
   column: { flex: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4, paddingVertical: spacing.cardPadding },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 4,
+    paddingVertical: spacing.cardPadding,
+  },
 });

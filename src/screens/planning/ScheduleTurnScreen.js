@@ -47,16 +47,21 @@ export default function ScheduleTurnScreen({ route, navigation }) {
   return (
     <Screen isModal title={t('planning.title')}>
       <QueryContent query={pendingQuery ?? propertiesQuery} skeletonShape="rows">
-        {() => (<ScrollContent>{initialProperty ? (
-            <NoUnitsState onAdd={() => navigation.navigate('PropertyDetail', { propertyId: initialProperty.id })} />
-          ) : (
-            <EmptyState
-              icon="business-outline"
-              title={t('properties.empty.title')}
-              message={t('planning.noProperties')}
-              action={{ label: t('properties.add'), icon: 'add', onPress: () => navigation.navigate('PropertyForm') }}
-            />)}</ScrollContent>)}
-</QueryContent>
+        {() => (
+          <ScrollContent>
+            {initialProperty ? (
+              <NoUnitsState onAdd={() => navigation.navigate('PropertyDetail', { propertyId: initialProperty.id })} />
+            ) : (
+              <EmptyState
+                icon="business-outline"
+                title={t('properties.empty.title')}
+                message={t('planning.noProperties')}
+                action={{ label: t('properties.add'), icon: 'add', onPress: () => navigation.navigate('PropertyForm') }}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

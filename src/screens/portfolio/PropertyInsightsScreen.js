@@ -24,14 +24,18 @@ export default function PropertyInsightsScreen({ route, navigation }) {
   const summary = insightsQuery.currentData?.summary;
 
   const renderEmptyState = () => (
-    <ScrollContent onRefresh={insightsQuery.refetch}><EmptyState icon="stats-chart-outline"
-      title={t('portfolio.empty.title')}
-      message={t('portfolio.insights.emptyMessage')}
-      action={{
-        label: t('schedule.scheduleTurn'),
-        icon: 'add',
-        onPress: () => navigation.navigate('ScheduleTurn', { propertyId }),
-}} /></ScrollContent>
+    <ScrollContent onRefresh={insightsQuery.refetch}>
+      <EmptyState
+        icon="stats-chart-outline"
+        title={t('portfolio.empty.title')}
+        message={t('portfolio.insights.emptyMessage')}
+        action={{
+          label: t('schedule.scheduleTurn'),
+          icon: 'add',
+          onPress: () => navigation.navigate('ScheduleTurn', { propertyId }),
+        }}
+      />
+    </ScrollContent>
   );
 
   const renderInsights = (insights) => (

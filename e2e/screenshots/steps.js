@@ -1,0 +1,46 @@
+const { setOffline } = require('../support/fixtures');
+const { waitUntilIdle } = require('./idle');
+
+/** Returns the locator of the topmost sheet, or of the body while none is open. */
+const getActiveLayer = (page) => page.locator('body, [role=dialog]').last();
+
+/** A string `name` is the start of the control's accessible name. */
+const pressControl = (role, name) => async (page) => {
+  const pattern = typeof name === 'string' ? new RegExp(`^${name}`) : name;
+  await getActiveLayer(page).getByRole(role, { name: pattern }).first().click();
+};
+
+const selectTab = (name) => pressControl('tab', name);
+const fillField = (name, text) => (page) => page.getByLabel(name, { exact: true }).fill(text);
+const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
+
+async function disconnectPage(page) {
+  await setOffline(page, true);
+  await page.getByRole('button', { name: /^Offline/ }).waitFor();
+}
+
+/** A step is a function of the page, or the name of a button to press. */
+async function runSteps(page, steps) {
+  for (const step of steps) {
+    const runStep = typeof step === 'function' ? step : pressControl('button', step);
+    await runStep(page);
+    await waitUntilIdle(page);
+  }
+}
+
+async function closeSheets(page) {
+  while (await page.getByRole('dialog').last().isVisible()) {
+    await runSteps(page, [/^(Close|Not now)$/]);
+  }
+}
+
+module.exports = {
+  closeSheets,
+  disconnectPage,
+  fillField,
+  getActiveLayer,
+  pressControl,
+  runSteps,
+  selectTab,
+  waitForText,
+};
