@@ -17,12 +17,12 @@ const ALL_VARIANTS = {
 };
 
 for (const scene of SCENES) {
-  test(scene.name, async ({ visitScene }) => {
-    await visitScene(scene, async (page, view) => {
+  test(scene.name, async ({ visitScenes }) => {
+    await visitScenes([scene], async (page, view) => {
       for (const [variantName, variant] of Object.entries(view.isLoaded ? ALL_VARIANTS : THEME_VARIANTS)) {
         await applyVariant(page, variant);
         await page.screenshot({
-          path: path.join(ROOT_DIRECTORY, 'screenshots', scene.name, `${view.name}.${variantName}.png`),
+          path: path.join(ROOT_DIRECTORY, 'screenshots', `${view.name}.${variantName}.png`),
         });
       }
       await applyVariant(page, PHONE);

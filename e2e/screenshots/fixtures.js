@@ -3,48 +3,63 @@ const { getButton } = require('../support/locators');
 const { API_URL } = require('../support/settings');
 const { ignoreRequest, trackRequests, waitUntilIdle } = require('./idle');
 const { createDemoOrganization } = require('./organizations');
-const { closeSheets, disconnectPage, runSteps } = require('./steps');
+const { closeSheets, disconnectPage, reconnectPage, resetNavigation, runSteps } = require('./steps');
 
+// Visiting a path that no scene has unmounts the previous screen, even when the next scene has its path.
+const INTERMEDIATE_PATH = '/sync?intermediate=true';
 const SERVER_ERROR = { status: 500, json: { code: 'internal', message: 'Internal error.', field_errors: [] } };
 
 const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   demo: [async ({}, provide) => provide(await createDemoOrganization()), { scope: 'worker' }],
 
-  /** `visitScene(scene, inspectView)` calls `inspectView(page, { name, isLoaded })` on each state and sheet of `scene`. */
-  visitScene: async ({ demo, openApp }, provide) => {
-    await provide(async (scene, inspectView) => {
-      const { createData, user, path, steps = [], sheets = {}, hasNetworkStates = false } = scene;
+  /**
+   * `visitScenes(scenes, inspectView)` calls `inspectView(page, { name, isLoaded })` on each state and sheet of
+   * `scenes`, which must have the same data and user. They share one page, so only the first can show its
+   * network states, which need an empty cache.
+   */
+  visitScenes: async ({ demo, openApp }, provide) => {
+    await provide(async ([firstScene, ...otherScenes], inspectView) => {
+      const { createData, user, hasNetworkStates } = firstScene;
       const data = createData ? await createData() : demo;
       const page = await openApp(null, 'about:blank');
+      const getPath = ({ path }) => (typeof path === 'function' ? path(data) : path);
       const inspectState = async (name) => {
         await waitUntilIdle(page);
-        await inspectView(page, { name, isLoaded: false });
+        await inspectView(page, { name: `${firstScene.name}/${name}`, isLoaded: false });
       };
-      const openPath = () => page.goto(typeof path === 'function' ? path(data) : path);
 
       trackRequests(page);
       if (user) {
         await storeSession(page, data.users[user]);
       }
-      await (hasNetworkStates ? visitFailedLoad(page, openPath, inspectState) : openPath());
-      await runSteps(page, [waitForContent, ...steps]);
-      await inspectView(page, { name: 'loaded', isLoaded: true });
-
-      for (const [name, sheetSteps] of Object.entries(sheets)) {
-        await runSteps(page, sheetSteps);
-        await expect(page.getByRole('dialog').last()).toBeVisible();
-        await inspectView(page, { name: `sheet-${name}`, isLoaded: true });
-        await closeSheets(page);
+      await (hasNetworkStates
+        ? visitFailedLoad(page, getPath(firstScene), inspectState)
+        : page.goto(getPath(firstScene)));
+      await visitLoadedViews(page, firstScene, inspectView);
+      if (hasNetworkStates) {
+        await runSteps(page, [disconnectPage, () => inspectState('offline'), reconnectPage]);
       }
 
-      if (hasNetworkStates) {
-        await disconnectPage(page);
-        await inspectState('offline');
+      for (const scene of otherScenes) {
+        await runSteps(page, [resetNavigation(INTERMEDIATE_PATH), resetNavigation(getPath(scene))]);
+        await visitLoadedViews(page, scene, inspectView);
       }
     });
   },
 });
+
+async function visitLoadedViews(page, { name, steps = [], sheets = {} }, inspectView) {
+  await runSteps(page, [waitForContent, ...steps]);
+  await inspectView(page, { name: `${name}/loaded`, isLoaded: true });
+
+  for (const [sheetName, sheetSteps] of Object.entries(sheets)) {
+    await runSteps(page, sheetSteps);
+    await expect(page.getByRole('dialog').last()).toBeVisible();
+    await inspectView(page, { name: `${name}/sheet-${sheetName}`, isLoaded: true });
+    await closeSheets(page);
+  }
+}
 
 // The health check still succeeds, or the app would consider itself offline.
 const isDataUrl = (url) => url.origin === API_URL && url.pathname !== '/healthz';
@@ -66,14 +81,14 @@ async function storeSession(page, user) {
 }
 
 /** Opens the app while the server does not answer, then fails its requests, then lets it refetch them. */
-async function visitFailedLoad(page, openPath, inspectState) {
+async function visitFailedLoad(page, path, inspectState) {
   const unansweredRoutes = [];
   await page.route(isDataUrl, (route) => {
     ignoreRequest(page, route.request());
     unansweredRoutes.push(route);
   });
 
-  await openPath();
+  await page.goto(path);
   await getSkeletons(page).first().waitFor();
   await inspectState('loading');
 

@@ -41,6 +41,18 @@ async function createStaffedOrganization() {
   return { users: { pm, sm, tech, vendor }, properties: { [property.name]: property } };
 }
 
+/** Its one turn has a reported problem and a declined task. */
+async function createBlockedOrganization() {
+  const { sm, tech, vendor, createTurn } = await createOrganization();
+  const [maintenance, carpet] = (await createTurn()).tasks;
+  await tech.send('POST', `/tasks/${maintenance.id}/problem`, {
+    category: 'no_access',
+    reason: 'The key does not fit',
+  });
+  await vendor.send('PATCH', `/tasks/${carpet.id}`, { status: 'declined' });
+  return { users: { sm } };
+}
+
 async function createLapsedOrganization() {
   const organization = await createStaffedOrganization();
   await organization.users.pm.send('POST', '/billing/sync', { receipt: 'fake:lapsed' });
@@ -48,6 +60,7 @@ async function createLapsedOrganization() {
 }
 
 module.exports = {
+  createBlockedOrganization,
   createDemoOrganization,
   createEmptyOrganization,
   createLapsedOrganization,

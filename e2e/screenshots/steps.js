@@ -14,9 +14,23 @@ const selectTab = (name) => pressControl('tab', name);
 const fillField = (name, text) => (page) => page.getByLabel(name, { exact: true }).fill(text);
 const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
 
+const getOfflinePill = (page) => page.getByRole('button', { name: /^Offline/ });
+
+/** Opens `path` as the browser's Back button would, without loading the app again. */
+const resetNavigation = (path) => (page) =>
+  page.evaluate((url) => {
+    window.history.replaceState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
 async function disconnectPage(page) {
   await setOffline(page, true);
-  await page.getByRole('button', { name: /^Offline/ }).waitFor();
+  await getOfflinePill(page).waitFor();
+}
+
+async function reconnectPage(page) {
+  await setOffline(page, false);
+  await getOfflinePill(page).waitFor({ state: 'hidden' });
 }
 
 /** A step is a function of the page, or the name of a button to press. */
@@ -40,6 +54,8 @@ module.exports = {
   fillField,
   getActiveLayer,
   pressControl,
+  reconnectPage,
+  resetNavigation,
   runSteps,
   selectTab,
   waitForText,

@@ -44,6 +44,8 @@ export default function TabNavigator() {
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
+    // Five scaled labels do not fit a phone's width.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: { ...typography.caption, fontFamily: 'System' },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
     tabBarIcon: ({ focused }) => (

@@ -1,4 +1,4 @@
-const { createEmptyOrganization } = require('../organizations');
+const { createBlockedOrganization, createEmptyOrganization } = require('../organizations');
 const { fillField, selectTab, waitForText } = require('../steps');
 
 const newBoard = { createData: createEmptyOrganization, user: 'pm', path: '/board' };
@@ -31,7 +31,14 @@ module.exports = [
     user: 'dana',
     path: '/schedule',
     hasNetworkStates: true,
-    sheets: { filters: ['Filter work'], reassign: ['Reassign'], 'clear-blocker': ['Clear blocker'] },
+    sheets: { filters: ['Filter work'] },
+  },
+  {
+    name: 'schedule-blocker',
+    createData: createBlockedOrganization,
+    user: 'sm',
+    path: '/schedule',
+    sheets: { reassign: ['Reassign'], 'clear-blocker': ['Clear blocker'] },
   },
   { name: 'schedule-day', user: 'dana', path: '/schedule', steps: [selectTab('Day')] },
   { name: 'schedule-week', user: 'dana', path: '/schedule', steps: [selectTab('Week')] },

@@ -6,6 +6,7 @@
  * @property {string | Function} path A function receives the data.
  * @property {Array} [steps] What to do after loading; see runSteps.
  * @property {Record<string, Array>} [sheets] The steps that open each sheet.
+ * @property {boolean} [leavesChanges] Its steps leave a record, a draft or an edited form, so no scene can follow on its page.
  * @property {boolean} [hasNetworkStates] Adds the loading, error and offline states.
  */
 

@@ -6,6 +6,7 @@ const chooseUnits = ['Units:', pressControl('checkbox', 'Unit 101'), pressContro
 module.exports = [
   {
     name: 'schedule-turn',
+    leavesChanges: true,
     user: 'dana',
     path: '/schedule-turn',
     steps: chooseUnits,

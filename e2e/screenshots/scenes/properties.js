@@ -44,12 +44,14 @@ module.exports = [
   { name: 'import', user: 'priya', path: '/import', sheets: { paste: ['Paste rows'] } },
   {
     name: 'import-review',
+    leavesChanges: true,
     ...newImport,
     steps: previewRentRoll,
     sheets: { columns: ['Columns used'], units: ['Units in the file'], property: ['Birch Commons'] },
   },
   {
     name: 'import-result',
+    leavesChanges: true,
     ...newImport,
     steps: [...previewRentRoll, 'Import 2 units', waitForText('Import finished')],
   },

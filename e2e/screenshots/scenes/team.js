@@ -23,6 +23,7 @@ module.exports = [
   { name: 'invite', user: 'priya', path: '/invite', hasNetworkStates: true, sheets: { properties: ['Properties:'] } },
   {
     name: 'invite-created',
+    leavesChanges: true,
     createData: createEmptyOrganization,
     user: 'pm',
     path: '/invite',

@@ -52,9 +52,10 @@ module.exports = [
     sheets: { 'record-status': ['Record status'] },
   },
   { name: 'task-finished', user: 'paint', path: getTaskPath(1108, 'paint') },
-  { name: 'task-no-access', user: 'carpet', path: getTaskPath(204, 'carpet') },
+  { name: 'task-no-access', user: 'paint', path: getTaskPath(204, 'carpet') },
   {
     name: 'task-before-move-out',
+    leavesChanges: true,
     user: 'paint',
     path: getTaskPath(301, 'paint'),
     steps: [disconnectPage, 'Accept'],
@@ -62,6 +63,7 @@ module.exports = [
   },
   {
     name: 'walk',
+    leavesChanges: true,
     user: 'luis',
     path: getWalkPath,
     steps: rateKitchen,
@@ -76,6 +78,7 @@ module.exports = [
   },
   {
     name: 'sync',
+    leavesChanges: true,
     user: 'luis',
     path: getTaskPath(312, 'maintenance'),
     steps: [disconnectPage, pressControl('checkbox', 'Re-caulk tub'), 'Offline'],

@@ -26,11 +26,11 @@ export default function DurationBreakdown({ segments }) {
           return (
             <View key={segment} style={styles.row}>
               <IconTile icon={SEGMENT_ICONS[segment]} tone={tone} size={28} />
-              <AppText variant="metadata" color="text" style={styles.name}>
+              <AppText variant="metadata" color="text" maxFontSizeMultiplier={1.4} style={styles.name}>
                 {translateSegment(t, segment)}
               </AppText>
               <ProgressBar ratio={days[index] / longestDays} tone={tone} />
-              <AppText variant="strong" style={styles.days}>
+              <AppText variant="strong" maxFontSizeMultiplier={1.4} style={styles.days}>
                 {t('portfolio.days', { days: formatDecimal(roundedDays[index]) })}
               </AppText>
             </View>

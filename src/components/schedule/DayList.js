@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMembers } from '../../hooks/useMembers';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import AppText from '../common/AppText';
 import CardList from '../common/CardList';
 import IconTile from '../common/IconTile';
@@ -48,7 +49,7 @@ export default function DayList({ week, date, onEditTask, onRefresh, onClearFilt
                 <AppText
                   variant="metadata"
                   color="red"
-                >{` · ${t('schedule.day.wasDue', { date: formatDate(task.due_date, 'short') })}`}</AppText>
+                >{` · ${preventLineBreaks(t('schedule.day.wasDue', { date: formatDate(task.due_date, 'short') }))}`}</AppText>
               )}
             </>
           }

@@ -64,6 +64,6 @@ export default function WeekNavigation({ date, today, hasDayPicker, onChange }) 
 const styles = StyleSheet.create({
   container: { ...contentColumn, paddingHorizontal: 6 },
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, flexWrap: 'wrap', justifyContent: 'center' },
+  title: { flex: 1, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center' },
   day: { flex: 1, borderRadius: radii.button, overflow: 'hidden' },
 });
