@@ -1,5 +1,5 @@
-import Fuse from 'fuse.js';
-import { useDeferredValue, useMemo } from 'react';
+import Fuse from 'fuse.js/basic';
+import { useMemo } from 'react';
 
 // One wrong character in four matches, so a three-digit number finds no other three-digit number.
 const FUSE_OPTIONS = { threshold: 0.3, ignoreLocation: true };
@@ -11,7 +11,7 @@ const MAX_FUZZY_NUMBER_COUNT = 1000;
  * the much slower fuzzy search on number and floor plan. `units` must be memoized.
  */
 export function useUnitSearch(units, searchText) {
-  const pattern = useDeferredValue(searchText.trim());
+  const pattern = searchText.trim();
   const searchUnits = useMemo(() => createUnitSearch(units), [units]);
   return useMemo(() => (pattern ? searchUnits(pattern) : units), [units, searchUnits, pattern]);
 }

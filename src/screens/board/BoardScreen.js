@@ -6,21 +6,18 @@ import BoardColumns from '../../components/board/BoardColumns';
 import BoardFilterSheet from '../../components/board/BoardFilterSheet';
 import EmptyBoard from '../../components/board/EmptyBoard';
 import StageChips from '../../components/board/StageChips';
+import DebouncedSearchField from '../../components/common/DebouncedSearchField';
 import FloatingButton from '../../components/common/FloatingButton';
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
-import SearchField from '../../components/common/SearchField';
 import SectionHeader from '../../components/common/SectionHeader';
 import PropertyFilter from '../../components/property/PropertyFilter';
 import { useBoardColumns } from '../../hooks/useBoardColumns';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePreference } from '../../hooks/usePreference';
 import { usePropertyFilter } from '../../hooks/usePropertyFilter';
 import { useSelectedStage } from '../../hooks/useSelectedStage';
 import { spacing } from '../../theme/layout';
 import { countActiveFilters, createBoardParams, DEFAULT_FILTERS, listVisibleStages } from '../../utils/boardFilters';
-
-const SEARCH_DELAY_MS = 250;
 
 export default function BoardScreen({ navigation }) {
   const { t } = useTranslation();
@@ -29,7 +26,7 @@ export default function BoardScreen({ navigation }) {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [searchText, setSearchText] = useState(null);
   const isSearchOpen = searchText !== null;
-  const search = useDebouncedValue(searchText?.trim() || undefined, SEARCH_DELAY_MS);
+  const search = searchText?.trim() || undefined;
 
   const stages = listVisibleStages(filters);
   const params = { ...createBoardParams(filters, propertyId), search };
@@ -73,7 +70,12 @@ export default function BoardScreen({ navigation }) {
         <>
           {isSearchOpen && (
             <View style={styles.toolbarRow}>
-              <SearchField label={t('board.searchLabel')} value={searchText} onChange={setSearchText} autoFocus />
+              <DebouncedSearchField
+                label={t('board.searchLabel')}
+                value={searchText}
+                onChange={setSearchText}
+                autoFocus
+              />
             </View>
           )}
           {!isEmpty && (
