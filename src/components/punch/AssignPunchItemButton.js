@@ -35,6 +35,7 @@ export default function AssignPunchItemButton({ turn, item }) {
       />
       {isChoosing && (
         <AssigneeSheet
+          needsConnection
           trade={item.trade}
           isClearable={false}
           onSelect={assignItem}

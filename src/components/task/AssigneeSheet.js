@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useListScorecardsQuery } from '../../store/api/portfolioApi';
 import { useListMembersQuery } from '../../store/api/teamApi';
+import { selectIsOnline } from '../../store/slices/connectionSlice';
 import { translateError } from '../../utils/errors';
 import { formatRate } from '../../utils/portfolio';
 import Avatar from '../common/Avatar';
@@ -18,11 +20,20 @@ const ROLE_ORDER = ['vendor', 'tech', 'sm', 'pm'];
 /**
  * Chooses who does a task of `trade`, in one tap. `onSelect(userId)` receives null for "Unassigned". It
  * may save the choice: the sheet closes when it resolves, and shows the error when it rejects.
- * `getDetail(member)` may add a text to a member's row.
+ * With `needsConnection`, the choices are disabled offline. `getDetail(member)` may add a text to a member's row.
  */
-export default function AssigneeSheet({ trade, assigneeId, isClearable = true, getDetail, onSelect, onClose }) {
+export default function AssigneeSheet({
+  trade,
+  assigneeId,
+  isClearable = true,
+  needsConnection = false,
+  getDetail,
+  onSelect,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const isUnavailable = !useSelector(selectIsOnline) && needsConnection;
   const membersQuery = useListMembersQuery();
   const scorecards = useListScorecardsQuery().data?.items ?? [];
   const { submit, isSubmitting, error } = useSubmission(async (selectedId) => {
@@ -31,7 +42,7 @@ export default function AssigneeSheet({ trade, assigneeId, isClearable = true, g
   });
   const getOptionProps = (optionId) => ({
     isSelected: optionId === assigneeId,
-    disabled: isSubmitting,
+    disabled: isSubmitting || isUnavailable,
     onPress: () => submit(optionId),
   });
 
@@ -46,7 +57,13 @@ export default function AssigneeSheet({ trade, assigneeId, isClearable = true, g
       title={t('common.assignTo')}
       subtitle={t(`trades.${trade}`)}
       onClose={onClose}
-      footer={error && <Banner tone="red" message={translateError(t, error)} />}
+      footer={
+        isUnavailable ? (
+          <Banner tone="amber" icon="cloud-offline" message={t('common.needsConnection')} />
+        ) : (
+          error && <Banner tone="red" message={translateError(t, error)} />
+        )
+      }
     >
       <QueryContent query={membersQuery} skeletonShape="inline">
         {({ items }) => (

@@ -28,6 +28,7 @@ export default function TaskEditSheet({ turnId, taskId, initialEditName, onClose
     case 'assignee':
       return (
         <AssigneeSheet
+          needsConnection
           trade={task.trade}
           assigneeId={task.assignee_id}
           onSelect={(assigneeId) => saveTask({ assignee_id: assigneeId })}

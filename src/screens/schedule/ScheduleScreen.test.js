@@ -75,6 +75,17 @@ describe('Blocking', () => {
     );
   });
 
+  it('disables reassignment offline', async () => {
+    const task = createScheduledTask({ assignee_id: null, status: 'declined' });
+    const { user, services } = await renderSchedule({ causes: [{ kind: 'task_declined', task, actor_id: 'user-2' }] });
+    await user.press(await screen.findByRole('button', { name: 'Reassign' }));
+    await screen.findByRole('radio', { name: 'Luis Vega' });
+
+    services.network.setConnected(false);
+
+    await waitFor(() => expect(screen.getByRole('radio', { name: 'Luis Vega' })).toBeDisabled());
+  });
+
   it('sends one reminder for a task that has not started', async () => {
     const { user } = await renderSchedule({
       causes: [{ kind: 'task_not_started', task: createScheduledTask({ due_date: '2027-01-11' }) }],

@@ -20,8 +20,11 @@ export default function TurnDetailScreen({ route }) {
   if (turn && !isAccessError(turnQuery.error)) {
     return <TurnDetail key={turn.id} turnQuery={turnQuery} />;
   }
+  const title = boardTurn
+    ? t('turn.title', { number: boardTurn.unit_number, property: boardTurn.property_name })
+    : t('turn.loadingTitle');
   return (
-    <Screen title={t('turn.loadingTitle')} footer={boardTurn && <WalkUnitButton turn={boardTurn} />}>
+    <Screen title={title} footer={boardTurn && <WalkUnitButton turn={boardTurn} />}>
       <QueryContent query={turnQuery} skeletonShape="summary" noAccessTitle={t('turn.noAccess')} />
     </Screen>
   );
