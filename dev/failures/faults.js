@@ -12,9 +12,9 @@ async function assertStatus(instances, expected, { requestPath, ...options }) {
   }
 }
 
-async function killInstance({ instances }, pendingWrites) {
+async function killInstance({ instances }) {
   await instances[1].stopServing('SIGKILL');
-  await pendingWrites;
+  await assertStatus([instances[0]], 200, { requestPath: '/readyz' });
   await instances[1].startServing();
 }
 

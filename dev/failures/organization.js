@@ -44,4 +44,10 @@ async function scheduleTurn(manager, propertyId, { assignee, unitNumber, moveOut
   return { id: turn.id, taskId: turn.tasks[0].id, unitNumber, assignee };
 }
 
-module.exports = { createOrganization };
+async function refreshTokens({ manager, technicians }) {
+  for (const user of [manager, ...technicians.map((technician) => technician.user)]) {
+    user.tokens = await user.send('POST', '/auth/refresh', { refresh_token: user.tokens.refresh_token });
+  }
+}
+
+module.exports = { createOrganization, refreshTokens };

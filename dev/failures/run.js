@@ -5,15 +5,14 @@ const { runScript } = require('../scripts/processes');
 const { CHECKS } = require('./checks');
 const { LOG_PATH, startDeployment } = require('./deployment');
 const { FAULTS } = require('./faults');
-const { createOrganization } = require('./organization');
+const { createOrganization, refreshTokens } = require('./organization');
 const { openSockets, waitUntilConnected } = require('./sockets');
 const { waitUntil } = require('./waitUntil');
 const { createWriter } = require('./writes');
 
 const FULL_SCALE_TECHNICIAN_COUNT = 100;
 const MIN_SCALE = 0.01;
-// The script does not refresh its access tokens, which last 15 minutes.
-const RUN_TIMEOUT_MINUTES = 14;
+const RUN_TIMEOUT_MINUTES = 30;
 
 function readOptions() {
   const { values } = parseArgs({
@@ -41,6 +40,7 @@ async function injectFaults(context) {
       waitUntil('writes are in progress', isWriting).then(() => injectFault(context, pendingWrites)),
     ]);
     console.log(`ok  ${description}: ${writer.counts.retried - previousCounts.retried} retries`);
+    await refreshTokens(context);
   }
 }
 

@@ -8,7 +8,7 @@ const RECONNECT_DELAY_MS = 3000;
 function openSocket(instance, { user, noticeTurn }) {
   const socket = io(instance.url, {
     transports: ['websocket'],
-    auth: { token: user.tokens.access_token },
+    auth: (sendAuth) => sendAuth({ token: user.tokens.access_token }),
     forceNew: true,
     // The library's own reconnection gives up after a refused handshake.
     reconnection: false,

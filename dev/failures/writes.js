@@ -1,12 +1,12 @@
 const { randomUUID } = require('node:crypto');
-const fs = require('node:fs');
-const path = require('node:path');
 const { Readable } = require('node:stream');
 const { setTimeout: sleep } = require('node:timers/promises');
 
+const { createImage } = require('../../e2e/support/photos');
+
 const CONCURRENT_TURN_COUNT = 16;
 const RETRY_DELAY_MS = 200;
-const PHOTO = new Blob([fs.readFileSync(path.join(__dirname, '../demo/photos/room.jpg'))]);
+const PHOTO = new Blob([createImage(0, { width: 128, height: 96 })]);
 
 function createJsonWrite(method, requestPath, body) {
   const headers = { 'Content-Type': 'application/json', 'Idempotency-Key': randomUUID() };
