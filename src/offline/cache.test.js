@@ -74,3 +74,17 @@ it('stores a mutation before a backlog of cache writes', async () => {
 
   expect(await Promise.race([insertion.then(() => 'mutation'), cacheWrites[1].then(() => 'cache')])).toBe('mutation');
 });
+
+it.each([
+  [999_000, 1, 'second'],
+  [1_000_000, 29, 'first'],
+  [1_000_000, 30, 'second'],
+])('after a response of %i characters and another %i seconds later, holds the %s', async (length, seconds, id) => {
+  const tasks = await readOfflineAfter(async (phone) => {
+    await refetchWith(createList([{ id: 'first', scope: 'x'.repeat(length) }]))(phone);
+    jest.setSystemTime(Date.now() + seconds * 1000);
+    await refetchWith(createList([{ id: 'second' }]))(phone);
+  });
+
+  expect(tasks.map((task) => task.id)).toEqual([id]);
+});
