@@ -82,6 +82,8 @@ async function storeSession(page, user) {
 
 /** Opens the app while the server does not answer, then fails its requests, then lets it refetch them. */
 async function visitFailedLoad(page, path, inspectState) {
+  // The WebSocket stays unanswered, because a live event would refetch in the middle of the error state.
+  await page.routeWebSocket(/\/socket\.io\//, () => {});
   const unansweredRoutes = [];
   await page.route(isDataUrl, (route) => {
     ignoreRequest(page, route.request());

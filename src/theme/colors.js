@@ -37,6 +37,7 @@ export const lightTheme = {
     text: '#111827',
     secondaryText: '#5f6774',
     summaryCard: '#0f172a',
+    syncPill: '#111827',
   },
 };
 
@@ -52,6 +53,7 @@ export const darkTheme = {
     text: '#f9fafb',
     secondaryText: '#9ca3af',
     summaryCard: '#172036',
+    syncPill: '#374151',
   },
 };
 

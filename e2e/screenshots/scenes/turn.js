@@ -1,4 +1,5 @@
-const { selectTab } = require('../steps');
+const { createBlockedOrganization } = require('../organizations');
+const { fillField, selectTab } = require('../steps');
 
 const MENU = 'Turn actions';
 
@@ -47,6 +48,11 @@ module.exports = [
     ...openTurn(312),
     steps: [selectTab('Punch')],
     sheets: { item: ['Replace kitchen faucet'], 'add-item': ['Add punch item'] },
+  },
+  {
+    name: 'turn-own-note', leavesChanges: true, createData: createBlockedOrganization, user: 'sm', path: '/schedule',
+    steps: ['Unit 204', selectTab('Activity'), 'Add note', fillField('Note', 'The locksmith comes at 2.'), 'Save note'],
+    sheets: { deletion: ['Delete note'] },
   },
   { name: 'turn-no-access', ...openTurn(204), user: 'marcus' },
   {

@@ -24,6 +24,11 @@ async function chooseSinkPhoto(page) {
   await getButton(page, 'Photo 1').waitFor();
 }
 
+const rejectPunchItemChanges = (page) =>
+  page.route('**/punch-items/*', (route) => route.fulfill({ status: 409, json: { code: 'task_updated', field_errors: [] } }));
+
+const punchItemTask = { user: 'luis', path: getTaskPath(312, 'maintenance'), leavesChanges: true };
+const tickPunchItem = pressControl('checkbox', 'Re-caulk tub');
 const rateKitchen = [
   'Rest is good',
   pressControl('radio', 'Refrigerator: Good'),
@@ -77,11 +82,17 @@ module.exports = [
     },
   },
   {
-    name: 'sync',
-    leavesChanges: true,
-    user: 'luis',
-    path: getTaskPath(312, 'maintenance'),
-    steps: [disconnectPage, pressControl('checkbox', 'Re-caulk tub'), 'Offline'],
+    name: 'sync', ...punchItemTask, steps: [disconnectPage, tickPunchItem, 'Offline'],
+  },
+  {
+    name: 'sync-rejected', ...punchItemTask,
+    steps: [rejectPunchItemChanges, tickPunchItem, '1 change needs'],
+    sheets: { dismissal: ['Dismiss'] },
+  },
+  {
+    name: 'sync-sign-out', ...punchItemTask,
+    steps: [disconnectPage, tickPunchItem, 'Back', 'Account'],
+    sheets: { warning: ['Sign out'] },
   },
   { name: 'sync-empty', user: 'luis', path: '/sync' },
 ];

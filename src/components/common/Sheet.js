@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -32,6 +32,7 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const translateY = useSlideIn();
+  const scrollViewRef = useRef(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
   useAnnouncement(isConfirmingDiscard && t('common.discardTitle'));
@@ -71,7 +72,7 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
             <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
           </View>
           {isScrollable ? (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView ref={scrollViewRef} onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           ) : (

@@ -23,12 +23,12 @@ export default function SyncPill() {
 
   return (
     <View style={styles.container}>
-      <Touchable onPress={() => navigation.navigate('Sync')} style={[styles.pill, { backgroundColor: colors.text }]}>
-        <Icon name={status.icon} size={18} color="page" />
-        <AppText variant="metadata" color="page" style={styles.label}>
+      <Touchable onPress={() => navigation.navigate('Sync')} style={[styles.pill, { backgroundColor: colors.syncPill }]}>
+        <Icon name={status.icon} size={18} color="onPrimary" />
+        <AppText variant="metadata" color="onPrimary" style={styles.label}>
           {status.label}
         </AppText>
-        <Icon name="chevron-forward" size={16} color="page" />
+        <Icon name="chevron-forward" size={16} color="onPrimary" />
       </Touchable>
     </View>
   );
