@@ -50,7 +50,11 @@ module.exports = [
     sheets: { item: ['Replace kitchen faucet'], 'add-item': ['Add punch item'] },
   },
   {
-    name: 'turn-own-note', leavesChanges: true, createData: createBlockedOrganization, user: 'sm', path: '/schedule',
+    name: 'turn-own-note',
+    leavesChanges: true,
+    createData: createBlockedOrganization,
+    user: 'sm',
+    path: '/schedule',
     steps: ['Unit 204', selectTab('Activity'), 'Add note', fillField('Note', 'The locksmith comes at 2.'), 'Save note'],
     sheets: { deletion: ['Delete note'] },
   },

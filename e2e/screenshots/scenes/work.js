@@ -25,7 +25,9 @@ async function chooseSinkPhoto(page) {
 }
 
 const rejectPunchItemChanges = (page) =>
-  page.route('**/punch-items/*', (route) => route.fulfill({ status: 409, json: { code: 'task_updated', field_errors: [] } }));
+  page.route('**/punch-items/*', (route) =>
+    route.fulfill({ status: 409, json: { code: 'task_updated', field_errors: [] } }),
+  );
 
 const punchItemTask = { user: 'luis', path: getTaskPath(312, 'maintenance'), leavesChanges: true };
 const tickPunchItem = pressControl('checkbox', 'Re-caulk tub');
@@ -82,15 +84,19 @@ module.exports = [
     },
   },
   {
-    name: 'sync', ...punchItemTask, steps: [disconnectPage, tickPunchItem, 'Offline'],
+    name: 'sync',
+    ...punchItemTask,
+    steps: [disconnectPage, tickPunchItem, 'Offline'],
   },
   {
-    name: 'sync-rejected', ...punchItemTask,
+    name: 'sync-rejected',
+    ...punchItemTask,
     steps: [rejectPunchItemChanges, tickPunchItem, '1 change needs'],
     sheets: { dismissal: ['Dismiss'] },
   },
   {
-    name: 'sync-sign-out', ...punchItemTask,
+    name: 'sync-sign-out',
+    ...punchItemTask,
     steps: [disconnectPage, tickPunchItem, 'Back', 'Account'],
     sheets: { warning: ['Sign out'] },
   },

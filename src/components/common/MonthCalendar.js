@@ -1,6 +1,5 @@
 import { Calendar } from 'react-native-calendars';
 
-import { useTheme } from '../../theme/ThemeContext';
 import MonthCalendarDay from './MonthCalendarDay';
 import MonthCalendarHeader from './MonthCalendarHeader';
 
@@ -9,7 +8,6 @@ import MonthCalendarHeader from './MonthCalendarHeader';
  * several dates, pass `selectedDates` instead of `value`.
  */
 export default function MonthCalendar({ value, selectedDates = [value], today, minDate, maxDate, onChange }) {
-  const { colors } = useTheme();
   const selections = Object.fromEntries(selectedDates.map((date) => [date, { selected: true }]));
 
   return (
@@ -23,7 +21,8 @@ export default function MonthCalendar({ value, selectedDates = [value], today, m
       disableMonthChange
       customHeader={MonthCalendarHeader}
       dayComponent={(dayProps) => <MonthCalendarDay {...dayProps} minDate={minDate} maxDate={maxDate} />}
-      theme={{ calendarBackground: colors.card, weekVerticalMargin: 0 }}
+      // Calendar reads its theme only once, so a background colour would not follow a change to dark mode.
+      theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
     />
   );
 }

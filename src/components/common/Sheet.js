@@ -72,7 +72,13 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, isScro
             <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
           </View>
           {isScrollable ? (
-            <ScrollView ref={scrollViewRef} onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollViewRef}
+              onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

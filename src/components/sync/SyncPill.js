@@ -23,7 +23,10 @@ export default function SyncPill() {
 
   return (
     <View style={styles.container}>
-      <Touchable onPress={() => navigation.navigate('Sync')} style={[styles.pill, { backgroundColor: colors.syncPill }]}>
+      <Touchable
+        onPress={() => navigation.navigate('Sync')}
+        style={[styles.pill, { backgroundColor: colors.syncPill }]}
+      >
         <Icon name={status.icon} size={18} color="onPrimary" />
         <AppText variant="metadata" color="onPrimary" style={styles.label}>
           {status.label}
