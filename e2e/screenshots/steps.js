@@ -14,6 +14,9 @@ const selectTab = (name) => pressControl('tab', name);
 const fillField = (name, text) => (page) => page.getByLabel(name, { exact: true }).fill(text);
 const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
 
+// axe would measure the contrast of a toast while it fades.
+const waitUntilToastCloses = (page) => page.getByRole('status').waitFor({ state: 'hidden' });
+
 const getOfflinePill = (page) => page.getByRole('button', { name: /^Offline/ });
 
 /** Opens `path` as the browser's Back button would, without loading the app again. */
@@ -59,4 +62,5 @@ module.exports = {
   runSteps,
   selectTab,
   waitForText,
+  waitUntilToastCloses,
 };

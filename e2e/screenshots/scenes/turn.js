@@ -1,5 +1,5 @@
 const { createBlockedOrganization } = require('../organizations');
-const { fillField, selectTab } = require('../steps');
+const { fillField, selectTab, waitForText, waitUntilToastCloses } = require('../steps');
 
 const MENU = 'Turn actions';
 
@@ -55,7 +55,15 @@ module.exports = [
     createData: createBlockedOrganization,
     user: 'sm',
     path: '/schedule',
-    steps: ['Unit 204', selectTab('Activity'), 'Add note', fillField('Note', 'The locksmith comes at 2.'), 'Save note'],
+    steps: [
+      'Unit 204',
+      selectTab('Activity'),
+      'Add note',
+      fillField('Note', 'The locksmith comes at 2.'),
+      'Save note',
+      waitForText('Note added'),
+      waitUntilToastCloses,
+    ],
     sheets: { deletion: ['Delete note'] },
   },
   { name: 'turn-no-access', ...openTurn(204), user: 'marcus' },

@@ -3,7 +3,7 @@ const path = require('node:path');
 const { ROOT_DIRECTORY } = require('../../../dev/scripts/environment');
 const { getButton } = require('../../support/locators');
 const { createStaffedOrganization } = require('../organizations');
-const { disconnectPage, fillField, pressControl } = require('../steps');
+const { disconnectPage, fillField, pressControl, waitUntilToastCloses } = require('../steps');
 
 const getTaskPath =
   (unitNumber, trade) =>
@@ -91,7 +91,7 @@ module.exports = [
   {
     name: 'sync-rejected',
     ...punchItemTask,
-    steps: [rejectPunchItemChanges, tickPunchItem, '1 change needs'],
+    steps: [rejectPunchItemChanges, tickPunchItem, '1 change needs', waitUntilToastCloses],
     sheets: { dismissal: ['Dismiss'] },
   },
   {

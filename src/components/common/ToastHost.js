@@ -34,7 +34,10 @@ export default function ToastHost() {
     isVisible && (
       <View
         role="status"
-        style={[styles.toast, { backgroundColor: colors.text, boxShadow: `0 6px 16px ${colors.shadow}` }]}
+        style={[
+          styles.toast,
+          { backgroundColor: colors.text, borderColor: colors.secondaryText, boxShadow: `0 6px 16px ${colors.shadow}` },
+        ]}
       >
         <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="page" />
         <AppText variant="strong" color="page" style={styles.message}>
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: spacing.gutter,
     paddingVertical: 12,
+    borderWidth: 1,
     borderRadius: radii.sheet,
   },
   message: { flexShrink: 1 },
