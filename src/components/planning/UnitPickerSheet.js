@@ -8,8 +8,8 @@ import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import ChipField from '../common/ChipField';
+import DebouncedSearchField from '../common/DebouncedSearchField';
 import QueryContent from '../common/QueryContent';
-import SearchField from '../common/SearchField';
 import SelectField from '../common/SelectField';
 import Sheet from '../common/Sheet';
 import UnitPickerList from './UnitPickerList';
@@ -58,7 +58,7 @@ export default function UnitPickerSheet({ properties, property, selectedUnits, o
             onChange={selectProperty}
           />
         )}
-        <SearchField label={t('planning.units.search')} value={searchText} onChange={setSearchText} />
+        <DebouncedSearchField label={t('planning.units.search')} value={searchText} onChange={setSearchText} />
       </View>
       <View style={[styles.list, { height }]}>
         <QueryContent query={unitsQuery} skeletonShape="rows">

@@ -49,6 +49,8 @@ export default function UnitList({ property, units, searchText, onClearSearch, o
   return (
     <>
       <CardList
+        // A new search starts at its best match. A reused FlashList can also throw when its data shrinks.
+        key={searchText}
         data={matchingUnits}
         renderItem={({ item }) => <UnitCard unit={item} onPress={() => setOpenSheet({ name: 'menu', unit: item })} />}
         ListHeaderComponent={searchText === '' ? header : null}

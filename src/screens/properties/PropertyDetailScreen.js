@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import DebouncedSearchField from '../../components/common/DebouncedSearchField';
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
-import SearchField from '../../components/common/SearchField';
 import Skeleton from '../../components/common/Skeleton';
 import PropertySheets from '../../components/property/PropertySheets';
 import UnitList from '../../components/property/UnitList';
@@ -49,7 +49,7 @@ export default function PropertyDetailScreen({ route }) {
       toolbar={
         isSearchable && (
           <View style={styles.toolbar}>
-            <SearchField label={t('units.search')} value={searchText} onChange={setSearchText} />
+            <DebouncedSearchField label={t('units.search')} value={searchText} onChange={setSearchText} />
           </View>
         )
       }
