@@ -12,7 +12,9 @@ export default function SwitchRow({ title, subtitle, value, onChange, disabled }
       subtitle={subtitle}
       trailing={
         <Switch
+          accessible
           aria-label={title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
