@@ -786,7 +786,12 @@ paths:
       operationId: getScheduleWeek
       parameters:
         - { name: property_id, in: query, schema: { $ref: '#/components/schemas/ID' } }
-        - { name: date, in: query, description: Any date of the week. Today by default., schema: { $ref: '#/components/schemas/QueryDate' } }
+        - {
+            name: date,
+            in: query,
+            description: Any date of the week. Today by default.,
+            schema: { $ref: '#/components/schemas/QueryDate' },
+          }
       responses:
         '200':
           description: One week from Monday to Sunday.
@@ -868,7 +873,12 @@ paths:
         - { name: property_id, in: query, schema: { $ref: '#/components/schemas/ID' } }
         - { name: from, in: query, schema: { $ref: '#/components/schemas/QueryDate' } }
         - { name: to, in: query, schema: { $ref: '#/components/schemas/QueryDate' } }
-        - { name: language, in: query, description: English by default., schema: { $ref: '#/components/schemas/Language' } }
+        - {
+            name: language,
+            in: query,
+            description: English by default.,
+            schema: { $ref: '#/components/schemas/Language' },
+          }
       responses:
         '200':
           description: >-
@@ -1175,7 +1185,21 @@ components:
         company: { type: string, maxLength: 100 }
     Member:
       type: object
-      required: [user_id, name, display_name, email, phone, role, trades, company, property_ids, daily_capacity, active, editable]
+      required:
+        [
+          user_id,
+          name,
+          display_name,
+          email,
+          phone,
+          role,
+          trades,
+          company,
+          property_ids,
+          daily_capacity,
+          active,
+          editable,
+        ]
       properties:
         user_id: { $ref: '#/components/schemas/ID' }
         name:
@@ -1292,7 +1316,22 @@ components:
         archived: { type: boolean }
     Property:
       type: object
-      required: [id, name, time_zone, today, target_days, address, entry_instructions, contact_phone, working_days, non_working_dates, archived, unit_count, open_turn_count]
+      required:
+        [
+          id,
+          name,
+          time_zone,
+          today,
+          target_days,
+          address,
+          entry_instructions,
+          contact_phone,
+          working_days,
+          non_working_dates,
+          archived,
+          unit_count,
+          open_turn_count,
+        ]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         name: { type: string }
@@ -1446,7 +1485,40 @@ components:
     Turn:
       type: object
       description: forecast_ready_date is null, and risk absent, once the turn is ready or closed.
-      required: [id, property_id, property_name, time_zone, today, unit_id, unit_number, floor_plan, stage, move_out_date, deadline, original_deadline, lease_date, cancelled_date, ready_at, days_since_move_out, days_vacant, days_to_ready, days_overdue, market_rent_cents, daily_loss_cents, vacancy_loss_cents, projected_loss_cents, blocked, blocker_category, blocker_reason, blocked_at, blocked_by_name, forecast_ready_date, tasks, punch_items]
+      required:
+        [
+          id,
+          property_id,
+          property_name,
+          time_zone,
+          today,
+          unit_id,
+          unit_number,
+          floor_plan,
+          stage,
+          move_out_date,
+          deadline,
+          original_deadline,
+          lease_date,
+          cancelled_date,
+          ready_at,
+          days_since_move_out,
+          days_vacant,
+          days_to_ready,
+          days_overdue,
+          market_rent_cents,
+          daily_loss_cents,
+          vacancy_loss_cents,
+          projected_loss_cents,
+          blocked,
+          blocker_category,
+          blocker_reason,
+          blocked_at,
+          blocked_by_name,
+          forecast_ready_date,
+          tasks,
+          punch_items,
+        ]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         property_id: { $ref: '#/components/schemas/ID' }
@@ -1484,7 +1556,21 @@ components:
         punch_items: { type: array, items: { $ref: '#/components/schemas/PunchItem' } }
     TurnTask:
       type: object
-      required: [id, trade, scope, assignee_id, assignee_name, due_date, status, started_at, finished_at, declined_by_name, decline_reason, inspection_failed_at]
+      required:
+        [
+          id,
+          trade,
+          scope,
+          assignee_id,
+          assignee_name,
+          due_date,
+          status,
+          started_at,
+          finished_at,
+          declined_by_name,
+          decline_reason,
+          inspection_failed_at,
+        ]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         trade: { $ref: '#/components/schemas/Trade' }
@@ -1520,7 +1606,31 @@ components:
     BoardTurn:
       type: object
       description: The fields of Turn that a card shows. tasks omits withdrawn tasks.
-      required: [id, property_id, property_name, today, unit_id, unit_number, floor_plan, stage, move_out_date, deadline, lease_date, cancelled_date, days_since_move_out, days_vacant, days_to_ready, days_overdue, vacancy_loss_cents, blocked, blocker_category, blocker_reason, forecast_ready_date, tasks]
+      required:
+        [
+          id,
+          property_id,
+          property_name,
+          today,
+          unit_id,
+          unit_number,
+          floor_plan,
+          stage,
+          move_out_date,
+          deadline,
+          lease_date,
+          cancelled_date,
+          days_since_move_out,
+          days_vacant,
+          days_to_ready,
+          days_overdue,
+          vacancy_loss_cents,
+          blocked,
+          blocker_category,
+          blocker_reason,
+          forecast_ready_date,
+          tasks,
+        ]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         property_id: { $ref: '#/components/schemas/ID' }
@@ -1588,7 +1698,36 @@ components:
     Task:
       type: object
       description: Everything that the assignee needs to work offline. It holds no money.
-      required: [id, turn_id, trade, scope, assignee_id, assignee_name, due_date, status, started_at, finished_at, inspection_failed_at, rework_count, unit_number, floor_plan, property_id, property_name, address, entry_instructions, contact_phone, time_zone, today, move_out_date, deadline, predecessor_tasks_finished, punch_items, photos, notes]
+      required:
+        [
+          id,
+          turn_id,
+          trade,
+          scope,
+          assignee_id,
+          assignee_name,
+          due_date,
+          status,
+          started_at,
+          finished_at,
+          inspection_failed_at,
+          rework_count,
+          unit_number,
+          floor_plan,
+          property_id,
+          property_name,
+          address,
+          entry_instructions,
+          contact_phone,
+          time_zone,
+          today,
+          move_out_date,
+          deadline,
+          predecessor_tasks_finished,
+          punch_items,
+          photos,
+          notes,
+        ]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         turn_id: { $ref: '#/components/schemas/ID' }
@@ -1637,7 +1776,8 @@ components:
       description: >-
         code and params describe the action, and body is text that a person typed. params has
         from_stage and to_stage when the action changed the stage. A job's entry has no actor_id.
-      required: [id, turn_id, task_id, actor_id, actor_name, kind, code, params, body, retracted, occurred_at, created_at]
+      required:
+        [id, turn_id, task_id, actor_id, actor_name, kind, code, params, body, retracted, occurred_at, created_at]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         turn_id: { $ref: '#/components/schemas/ID' }
@@ -1698,7 +1838,8 @@ components:
       description: >-
         For a worker, task_id is null unless the task is their own, and needs_assignee is false.
         photos starts with those of the walk item from which the punch item was made.
-      required: [id, turn_id, task_id, description, trade, resident_damage, done, needs_assignee, created_at, done_at, photos]
+      required:
+        [id, turn_id, task_id, description, trade, resident_damage, done, needs_assignee, created_at, done_at, photos]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         turn_id: { $ref: '#/components/schemas/ID' }
@@ -1910,10 +2051,31 @@ components:
         over_capacity: { type: boolean, description: The plan exceeds the assignee's daily_capacity on a due date. }
     TurnPlan:
       type: object
-      required: [turns, tasks, first_deadline, last_deadline, days_to_ready, days_over_target, move_in_at_risk, notified_count, can_spread]
+      required:
+        [
+          turns,
+          tasks,
+          first_deadline,
+          last_deadline,
+          days_to_ready,
+          days_over_target,
+          move_in_at_risk,
+          notified_count,
+          can_spread,
+        ]
       properties:
-        turns: { type: array, description: The turns to send to /turn-batches., items: { $ref: '#/components/schemas/NewTurn' } }
-        tasks: { type: array, description: In the order of the request's tasks., items: { $ref: '#/components/schemas/PlannedTask' } }
+        turns:
+          {
+            type: array,
+            description: The turns to send to /turn-batches.,
+            items: { $ref: '#/components/schemas/NewTurn' },
+          }
+        tasks:
+          {
+            type: array,
+            description: In the order of the request's tasks.,
+            items: { $ref: '#/components/schemas/PlannedTask' },
+          }
         first_deadline: { $ref: '#/components/schemas/Date' }
         last_deadline: { $ref: '#/components/schemas/Date' }
         days_to_ready: { type: integer, description: The days from move-out to the last due date of any unit. }
@@ -1946,7 +2108,17 @@ components:
       properties:
         kind:
           type: string
-          enum: [blocked, task_declined, task_not_started, inspection_failed, forecast, task_unassigned, punch_item_unassigned, task_not_accepted]
+          enum:
+            [
+              blocked,
+              task_declined,
+              task_not_started,
+              inspection_failed,
+              forecast,
+              task_unassigned,
+              punch_item_unassigned,
+              task_not_accepted,
+            ]
         task: { $ref: '#/components/schemas/ScheduledTask' }
         actor_id: { $ref: '#/components/schemas/ID' }
         category: { $ref: '#/components/schemas/BlockerCategory' }
@@ -1954,7 +2126,19 @@ components:
         occurred_at: { $ref: '#/components/schemas/Timestamp' }
     Blocker:
       type: object
-      required: [turn_id, unit_number, property_name, today, deadline, lease_date, forecast_ready_date, risk, daily_loss_cents, causes]
+      required:
+        [
+          turn_id,
+          unit_number,
+          property_name,
+          today,
+          deadline,
+          lease_date,
+          forecast_ready_date,
+          risk,
+          daily_loss_cents,
+          causes,
+        ]
       properties:
         turn_id: { $ref: '#/components/schemas/ID' }
         unit_number: { type: string }
@@ -1973,7 +2157,12 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Blocker' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
         daily_loss_cents: { type: integer, format: int64, description: The sum over items. }
-        at_risk_items: { type: array, description: Turns that are at risk and not in items., items: { $ref: '#/components/schemas/Blocker' } }
+        at_risk_items:
+          {
+            type: array,
+            description: Turns that are at risk and not in items.,
+            items: { $ref: '#/components/schemas/Blocker' },
+          }
     ScheduledTask:
       type: object
       required: [id, trade, scope, assignee_id, due_date, status, blocking]
@@ -1987,7 +2176,18 @@ components:
         blocking: { type: boolean, description: 'Declined, or overdue without a start.' }
     WeekTurn:
       type: object
-      required: [turn_id, unit_number, property_name, stage, move_out_date, lease_date, days_since_move_out, days_overdue, tasks]
+      required:
+        [
+          turn_id,
+          unit_number,
+          property_name,
+          stage,
+          move_out_date,
+          lease_date,
+          days_since_move_out,
+          days_overdue,
+          tasks,
+        ]
       properties:
         turn_id: { $ref: '#/components/schemas/ID' }
         unit_number: { type: string }
@@ -2007,7 +2207,12 @@ components:
       properties:
         today: { $ref: '#/components/schemas/Date' }
         start_date: { $ref: '#/components/schemas/Date' }
-        working_dates: { type: array, description: The dates on which any of the properties works., items: { $ref: '#/components/schemas/Date' } }
+        working_dates:
+          {
+            type: array,
+            description: The dates on which any of the properties works.,
+            items: { $ref: '#/components/schemas/Date' },
+          }
         items: { type: array, items: { $ref: '#/components/schemas/WeekTurn' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     Notification:
@@ -2078,7 +2283,19 @@ components:
       description: >-
         The average covers turn_count turns: those made ready in the last 90 days, today included, and
         the unfinished ones that have reached move-out. Cancelled turns never count.
-      required: [property_id, property_name, target_days, average_days_to_ready, turn_count, active_turn_count, overdue_count, open_loss_cents, over_target, needs_attention]
+      required:
+        [
+          property_id,
+          property_name,
+          target_days,
+          average_days_to_ready,
+          turn_count,
+          active_turn_count,
+          overdue_count,
+          open_loss_cents,
+          over_target,
+          needs_attention,
+        ]
       properties:
         property_id: { $ref: '#/components/schemas/ID' }
         property_name: { type: string }
@@ -2113,7 +2330,12 @@ components:
       description: change_days is the average of the last 4 weeks minus that of the earlier ones.
       required: [weeks, change_days]
       properties:
-        weeks: { type: array, description: Oldest first. Empty without properties., items: { $ref: '#/components/schemas/TrendWeek' } }
+        weeks:
+          {
+            type: array,
+            description: Oldest first. Empty without properties.,
+            items: { $ref: '#/components/schemas/TrendWeek' },
+          }
         change_days: { $ref: '#/components/schemas/AverageDays' }
     Portfolio:
       type: object
@@ -2137,7 +2359,17 @@ components:
       description: >-
         duration_breakdown adds up to finished_average_days. The two losses cover the turns in the
         summary's average.
-      required: [summary, trend, finished_turn_count, finished_average_days, on_time_turn_count, duration_breakdown, loss_before_ready_cents, loss_while_ready_cents]
+      required:
+        [
+          summary,
+          trend,
+          finished_turn_count,
+          finished_average_days,
+          on_time_turn_count,
+          duration_breakdown,
+          loss_before_ready_cents,
+          loss_while_ready_cents,
+        ]
       properties:
         summary: { $ref: '#/components/schemas/PortfolioItem' }
         trend: { $ref: '#/components/schemas/Trend' }
@@ -2150,7 +2382,17 @@ components:
     Scorecard:
       type: object
       description: Each count is of distinct tasks.
-      required: [user_id, assigned_count, accepted_count, average_hours_to_accept, declined_count, finished_count, on_time_count, rework_count]
+      required:
+        [
+          user_id,
+          assigned_count,
+          accepted_count,
+          average_hours_to_accept,
+          declined_count,
+          finished_count,
+          on_time_count,
+          rework_count,
+        ]
       properties:
         user_id: { $ref: '#/components/schemas/ID' }
         assigned_count: { type: integer }
@@ -2186,7 +2428,21 @@ components:
     TurnReport:
       type: object
       description: A former resident may receive the report, so it holds no money, lease date, blocker or note.
-      required: [organization_name, property_name, address, time_zone, today, unit_number, floor_plan, move_out_date, ready_at, photo_count, tasks, punch_items]
+      required:
+        [
+          organization_name,
+          property_name,
+          address,
+          time_zone,
+          today,
+          unit_number,
+          floor_plan,
+          move_out_date,
+          ready_at,
+          photo_count,
+          tasks,
+          punch_items,
+        ]
       properties:
         organization_name: { type: string }
         property_name: { type: string }
@@ -2198,7 +2454,8 @@ components:
         move_out_date: { $ref: '#/components/schemas/Date' }
         ready_at: { $ref: '#/components/schemas/NullableTimestamp' }
         photo_count: { type: integer, description: The number of photos in the turn's archive. }
-        tasks: { type: array, description: Without withdrawn tasks., items: { $ref: '#/components/schemas/ReportTask' } }
+        tasks:
+          { type: array, description: Without withdrawn tasks., items: { $ref: '#/components/schemas/ReportTask' } }
         punch_items: { type: array, items: { $ref: '#/components/schemas/ReportPunchItem' } }
     ReportTask:
       type: object
@@ -2257,7 +2514,8 @@ components:
           type: string
           enum: [unit, floor_plan, market_rent, status, move_out, next_move_in, move_in, rent_ready, property, building]
           x-go-type: string
-        index: { type: integer, nullable: true, minimum: 0, maximum: 16383, description: Null when the field is unused. }
+        index:
+          { type: integer, nullable: true, minimum: 0, maximum: 16383, description: Null when the field is unused. }
     ImportGroupChoice:
       type: object
       description: Sends the group called name to property_id, or else to a property called property_name.
@@ -2268,7 +2526,26 @@ components:
         property_name: { $ref: '#/components/schemas/Name' }
     ImportPreview:
       type: object
-      required: [unit_count, total_market_rent_cents, new_unit_count, changed_unit_count, unchanged_unit_count, missing_rent_count, printed_unit_count, printed_market_rent_cents, totals_match, headers, columns, groups, rows, turns, turn_count, problems, problem_count]
+      required:
+        [
+          unit_count,
+          total_market_rent_cents,
+          new_unit_count,
+          changed_unit_count,
+          unchanged_unit_count,
+          missing_rent_count,
+          printed_unit_count,
+          printed_market_rent_cents,
+          totals_match,
+          headers,
+          columns,
+          groups,
+          rows,
+          turns,
+          turn_count,
+          problems,
+          problem_count,
+        ]
       properties:
         unit_count: { type: integer, description: The file's valid units. }
         total_market_rent_cents: { $ref: '#/components/schemas/Cents' }
@@ -2282,10 +2559,25 @@ components:
         headers: { type: array, items: { type: string } }
         columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         groups: { type: array, items: { $ref: '#/components/schemas/ImportGroup' } }
-        rows: { type: array, description: 'The first 1,000 units: changed, then new, then unchanged.', items: { $ref: '#/components/schemas/ImportRow' } }
-        turns: { type: array, description: 'The first 2,000 of turn_count.', items: { $ref: '#/components/schemas/ImportTurn' } }
+        rows:
+          {
+            type: array,
+            description: 'The first 1,000 units: changed, then new, then unchanged.',
+            items: { $ref: '#/components/schemas/ImportRow' },
+          }
+        turns:
+          {
+            type: array,
+            description: 'The first 2,000 of turn_count.',
+            items: { $ref: '#/components/schemas/ImportTurn' },
+          }
         turn_count: { type: integer }
-        problems: { type: array, description: 'The first 1,000 of problem_count.', items: { $ref: '#/components/schemas/ImportProblem' } }
+        problems:
+          {
+            type: array,
+            description: 'The first 1,000 of problem_count.',
+            items: { $ref: '#/components/schemas/ImportProblem' },
+          }
         problem_count: { type: integer }
     ImportGroup:
       type: object
@@ -2311,7 +2603,18 @@ components:
     ImportTurn:
       type: object
       description: A turn to create, or new dates for the open turn turn_id.
-      required: [key, property_name, unit_number, turn_id, move_out_date, lease_date, previous_move_out_date, previous_lease_date, warnings]
+      required:
+        [
+          key,
+          property_name,
+          unit_number,
+          turn_id,
+          move_out_date,
+          lease_date,
+          previous_move_out_date,
+          previous_lease_date,
+          warnings,
+        ]
       properties:
         key: { type: string, description: It changes when the open turn's dates or the warnings change. }
         property_name: { type: string }
@@ -2321,7 +2624,12 @@ components:
         lease_date: { $ref: '#/components/schemas/NullableDate' }
         previous_move_out_date: { $ref: '#/components/schemas/NullableDate' }
         previous_lease_date: { $ref: '#/components/schemas/NullableDate' }
-        warnings: { type: array, description: Reasons not to select it by default., items: { $ref: '#/components/schemas/ImportWarning' } }
+        warnings:
+          {
+            type: array,
+            description: Reasons not to select it by default.,
+            items: { $ref: '#/components/schemas/ImportWarning' },
+          }
     ImportWarning: { type: string, enum: [dates_edited, work_started, closes_turn] }
     ImportProblem:
       type: object
@@ -2331,12 +2639,40 @@ components:
         row_number: { type: integer }
         code:
           type: string
-          enum: [invalid_rent, negative_rent, ambiguous_rent, conflicting_rent, invalid_date, ambiguous_date, distant_date, conflicting_move_out, lease_before_move_out, missing_unit, converted_unit, duplicate_unit, archived_unit, text_too_long, undecodable_text, duplicate_column, summary_row, sheet_skipped]
+          enum:
+            [
+              invalid_rent,
+              negative_rent,
+              ambiguous_rent,
+              conflicting_rent,
+              invalid_date,
+              ambiguous_date,
+              distant_date,
+              conflicting_move_out,
+              lease_before_move_out,
+              missing_unit,
+              converted_unit,
+              duplicate_unit,
+              archived_unit,
+              text_too_long,
+              undecodable_text,
+              duplicate_column,
+              summary_row,
+              sheet_skipped,
+            ]
           x-go-type: string
         value: { type: string, description: Up to 60 characters of the cell or the unit number. }
     ImportResult:
       type: object
-      required: [created_property_count, created_unit_count, updated_unit_count, created_turn_count, updated_turn_count, skipped_turn_count]
+      required:
+        [
+          created_property_count,
+          created_unit_count,
+          updated_unit_count,
+          created_turn_count,
+          updated_turn_count,
+          skipped_turn_count,
+        ]
       properties:
         created_property_count: { type: integer }
         created_unit_count: { type: integer }
