@@ -2129,6 +2129,7 @@ components:
       required:
         [
           turn_id,
+          property_id,
           unit_number,
           property_name,
           today,
@@ -2141,6 +2142,7 @@ components:
         ]
       properties:
         turn_id: { $ref: '#/components/schemas/ID' }
+        property_id: { $ref: '#/components/schemas/ID' }
         unit_number: { type: string }
         property_name: { type: string }
         today: { $ref: '#/components/schemas/Date' }

@@ -70,6 +70,7 @@ func loadOpenTurns(ctx context.Context, tx *db.Tx, propertyID *uuid.UUID) ([]ope
 func convertBlocker(turn openTurn, causes []api.BlockerCause) api.Blocker {
 	return api.Blocker{
 		TurnID:            turn.ID,
+		PropertyID:        turn.PropertyID,
 		UnitNumber:        turn.UnitNumber,
 		PropertyName:      turn.PropertyName,
 		Today:             turn.Today,

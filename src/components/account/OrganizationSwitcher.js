@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useListOwnMembershipsQuery } from '../../store/api/accountApi';
+import { selectIsOnline } from '../../store/slices/connectionSlice';
 import { switchMembership } from '../../store/slices/sessionSlice';
 import { translateError } from '../../utils/errors';
 import { showToast } from '../../utils/toast';
@@ -21,6 +22,7 @@ export default function OrganizationSwitcher({ displayName }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { membershipId } = useSession();
+  const isOnline = useSelector(selectIsOnline);
   const { data: memberships, error: listError } = useListOwnMembershipsQuery();
   const [isJoining, setIsJoining] = useState(false);
   const submission = useSubmission(async (membership) => {
@@ -41,7 +43,7 @@ export default function OrganizationSwitcher({ displayName }) {
             subtitle={`${t(`roles.${membership.role}`)} · ${t('team.openTaskCount', { count: membership.open_task_count })}`}
             leading={<IconTile icon="business" tone="blue" />}
             isSelected={membership.id === membershipId}
-            disabled={submission.isSubmitting}
+            disabled={submission.isSubmitting || !isOnline}
             onPress={() => membership.id !== membershipId && submission.submit(membership)}
           />
         ))}

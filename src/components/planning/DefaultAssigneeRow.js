@@ -8,7 +8,7 @@ import TradeTile from '../task/TradeTile';
 import { useMemberName } from './useMemberName';
 
 /** Chooses the default assignee of `trade`. `fallbackId` is who the server suggests while `value` is null. */
-export default function DefaultAssigneeRow({ trade, fallbackId, value, error, onChange }) {
+export default function DefaultAssigneeRow({ trade, propertyId, fallbackId, value, error, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const name = useMemberName(value ?? fallbackId) ?? '—';
@@ -32,7 +32,13 @@ export default function DefaultAssigneeRow({ trade, fallbackId, value, error, on
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <AssigneeSheet trade={trade} assigneeId={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+        <AssigneeSheet
+          propertyId={propertyId}
+          trade={trade}
+          assigneeId={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

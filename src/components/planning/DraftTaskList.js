@@ -15,7 +15,16 @@ import { createTaskKey } from './draftTasks';
 const MAX_TASK_COUNT = 30;
 
 /** The work of ScheduleTurnForm. `value` holds the edits from which listDraftTasks made `tasks`. */
-export default function DraftTaskList({ tasks, plan, today, moveOutDate, deadline, value: edits, onChange }) {
+export default function DraftTaskList({
+  tasks,
+  plan,
+  propertyId,
+  today,
+  moveOutDate,
+  deadline,
+  value: edits,
+  onChange,
+}) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   const canAddTask = tasks.length < MAX_TASK_COUNT;
@@ -35,6 +44,7 @@ export default function DraftTaskList({ tasks, plan, today, moveOutDate, deadlin
           <DraftTaskRow
             key={task.key}
             task={task}
+            propertyId={propertyId}
             plannedTask={plan?.tasks.find(({ key }) => key === task.key)}
             today={today}
             moveOutDate={moveOutDate}

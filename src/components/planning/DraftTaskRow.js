@@ -16,7 +16,7 @@ import DraftTaskSheet from './DraftTaskSheet';
 import DueDateButton from './DueDateButton';
 
 /** Shows what the user chose for `task`, and the rest from `plannedTask` once that has loaded. */
-export default function DraftTaskRow({ task, plannedTask, today, moveOutDate, deadline, onEdit }) {
+export default function DraftTaskRow({ task, plannedTask, propertyId, today, moveOutDate, deadline, onEdit }) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -61,6 +61,7 @@ export default function DraftTaskRow({ task, plannedTask, today, moveOutDate, de
       )}
       {openSheet === 'assignee' && (
         <AssigneeSheet
+          propertyId={propertyId}
           trade={task.trade}
           assigneeId={assigneeId}
           isClearable={task.trade !== 'inspection'}

@@ -66,6 +66,7 @@ export default function PropertySchedulingForm({ property, defaultAssignees, onS
               form={form}
               name={`assignee_ids.${trade}`}
               trade={trade}
+              propertyId={property.id}
               fallbackId={defaultAssignees.fallback_assignee_ids[trade]}
             />
           ))}

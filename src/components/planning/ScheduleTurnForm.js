@@ -118,6 +118,7 @@ export default function ScheduleTurnForm({ properties, templates, initialPropert
         {planError && !plan && <PlanError error={planError} onRetry={refetchPlan} />}
         <FormField
           as={DraftTaskList}
+          propertyId={property.id}
           form={form}
           name="task_edits"
           rules={{ validate: () => hasValidDueDates }}

@@ -35,6 +35,7 @@ export default function AssignPunchItemButton({ turn, item }) {
       />
       {isChoosing && (
         <AssigneeSheet
+          propertyId={turn.property_id}
           needsConnection
           trade={item.trade}
           isClearable={false}

@@ -24,6 +24,7 @@ export default function BlockerSheet({ action, blocker, task, onClose }) {
   if (action === 'reassign') {
     return (
       <AssigneeSheet
+        propertyId={blocker.property_id}
         needsConnection
         trade={task.trade}
         assigneeId={task.assignee_id}

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useMembers } from '../../hooks/useMembers';
 import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useSendReminderMutation } from '../../store/api/scheduleApi';
+import { selectIsOnline } from '../../store/slices/connectionSlice';
 import { callPhone } from '../../utils/phone';
 import { showErrorToast } from '../../utils/toast';
 import Button from '../common/Button';
@@ -14,6 +16,7 @@ export default function CauseActions({ turnId, task, onAction }) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { findMember } = useMembers();
+  const isOnline = useSelector(selectIsOnline);
   const [sendReminder, { isSuccess: isReminded }] = useSendReminderMutation();
   const reminder = useSubmission(
     (_input, idempotencyKey) => sendReminder({ turnId, taskId: task.id, idempotencyKey }).unwrap(),
@@ -45,7 +48,7 @@ export default function CauseActions({ turnId, task, onAction }) {
       <Button
         label={isReminded ? t('schedule.blocking.reminded') : t('schedule.blocking.remind')}
         isLoading={reminder.isSubmitting}
-        disabled={isReminded}
+        disabled={isReminded || !isOnline}
         onPress={reminder.submit}
       />
     </ButtonRow>

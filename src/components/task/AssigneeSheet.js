@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { WORKER_ROLES } from '../../config/roles';
 import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { useListScorecardsQuery } from '../../store/api/portfolioApi';
@@ -18,12 +19,13 @@ import Sheet from '../common/Sheet';
 const ROLE_ORDER = ['vendor', 'tech', 'sm', 'pm'];
 
 /**
- * Chooses who does a task of `trade`, in one tap. `onSelect(userId)` receives null for "Unassigned". It
+ * Chooses who does a task of `trade` at `propertyId`. `onSelect(userId)` receives null for "Unassigned". It
  * may save the choice: the sheet closes when it resolves, and shows the error when it rejects.
  * With `needsConnection`, the choices are disabled offline. `getDetail(member)` may add a text to a member's row.
  */
 export default function AssigneeSheet({
   trade,
+  propertyId,
   assigneeId,
   isClearable = true,
   needsConnection = false,
@@ -68,7 +70,7 @@ export default function AssigneeSheet({
       <QueryContent query={membersQuery} skeletonShape="inline">
         {({ items }) => (
           <View role="radiogroup" aria-label={t('common.assignTo')}>
-            {listCandidates(items, trade).map((member) => (
+            {listCandidates(items, trade, propertyId).map((member) => (
               <OptionRow
                 key={member.user_id}
                 title={member.user_id === userId ? t('common.you') : member.name}
@@ -89,8 +91,13 @@ export default function AssigneeSheet({
   );
 }
 
-function listCandidates(members, trade) {
+/** Lists the members whom the server accepts, with those who usually work at the property first. */
+function listCandidates(members, trade, propertyId) {
+  const worksAtProperty = ({ role, property_ids: propertyIds }) =>
+    propertyIds.includes(propertyId) || (propertyIds.length === 0 && role !== 'sm');
+
   return members
     .filter((member) => member.active && (member.role !== 'vendor' || member.trades.includes(trade)))
-    .sort((a, b) => ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role));
+    .filter((member) => WORKER_ROLES.includes(member.role) || worksAtProperty(member))
+    .sort((a, b) => worksAtProperty(b) - worksAtProperty(a) || ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role));
 }

@@ -31,7 +31,7 @@ export default function AddTaskSheet({ turn, ...sheetProps }) {
     >
       <FormField as={ChipField} form={form} name="trade" label={t('turn.task.trade')} options={tradeOptions} />
       <FormField as={ScopeField} form={form} name="scope" trade={trade} />
-      <FormField as={AssigneeField} form={form} name="assignee_id" trade={trade} />
+      <FormField as={AssigneeField} form={form} name="assignee_id" trade={trade} propertyId={turn.property_id} />
       <FormField
         as={DateField}
         form={form}

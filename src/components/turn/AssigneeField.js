@@ -6,7 +6,7 @@ import ButtonField from '../common/ButtonField';
 import AssigneeSheet from '../task/AssigneeSheet';
 
 /** Chooses who does a task of `trade`. `value` is a user id, or null for unassigned. */
-export default function AssigneeField({ trade, error, value, onChange }) {
+export default function AssigneeField({ trade, propertyId, error, value, onChange }) {
   const { t } = useTranslation();
   const assignee = useMembers().findMember(value);
   const [isOpen, setIsOpen] = useState(false);
@@ -21,7 +21,13 @@ export default function AssigneeField({ trade, error, value, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <AssigneeSheet trade={trade} assigneeId={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+        <AssigneeSheet
+          propertyId={propertyId}
+          trade={trade}
+          assigneeId={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

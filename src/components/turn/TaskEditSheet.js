@@ -28,6 +28,7 @@ export default function TaskEditSheet({ turnId, taskId, initialEditName, onClose
     case 'assignee':
       return (
         <AssigneeSheet
+          propertyId={turn.property_id}
           needsConnection
           trade={task.trade}
           assigneeId={task.assignee_id}

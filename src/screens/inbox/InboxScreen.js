@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import QueryContent from '../../components/common/QueryContent';
 import Screen from '../../components/common/Screen';
@@ -11,11 +12,13 @@ import {
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
 } from '../../store/api/notificationApi';
+import { selectIsOnline } from '../../store/slices/connectionSlice';
 import { showErrorToast } from '../../utils/toast';
 
 export default function InboxScreen({ navigation }) {
   const { t } = useTranslation();
   const { isManager } = useSession();
+  const isOnline = useSelector(selectIsOnline);
   const inboxQuery = useListNotificationsInfiniteQuery();
   const [markRead] = useMarkNotificationReadMutation();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
@@ -37,7 +40,12 @@ export default function InboxScreen({ navigation }) {
   }
 
   const subtitle = unreadCount > 0 ? t('inbox.unreadCount', { unreadCount }) : t('inbox.noUnread');
-  const markAllReadAction = { icon: 'checkmark-done', label: t('inbox.markAllRead'), onPress: handleMarkAllRead };
+  const markAllReadAction = {
+    icon: 'checkmark-done',
+    label: t('inbox.markAllRead'),
+    disabled: !isOnline,
+    onPress: handleMarkAllRead,
+  };
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, createProperty, createTask, createTurn, TODAY } from '../../test/factories';
 import { renderScreen } from '../../test/render';
@@ -95,6 +95,15 @@ describe('Blocking', () => {
     await user.press(await screen.findByRole('button', { name: 'Send reminder' }));
 
     expect(await screen.findByRole('button', { name: 'Reminder sent' })).toBeDisabled();
+  });
+
+  it('disables Send reminder offline', async () => {
+    const { services } = await renderSchedule({ causes: [{ kind: 'task_not_started', task: createScheduledTask() }] });
+    await screen.findByRole('button', { name: 'Send reminder' });
+
+    act(() => services.network.setConnected(false));
+
+    expect(await screen.findByRole('button', { name: 'Send reminder', disabled: true })).toBeOnTheScreen();
   });
 
   it("shows a reported problem in the worker's words", async () => {
