@@ -35,6 +35,7 @@ CREATE INDEX turns_open ON turns (org_id, property_id) WHERE stage NOT IN ('leas
 -- starts with org_id even for a lookup by id, so such an index must be partial.
 CREATE INDEX turns_ready_at ON turns (org_id, ready_at) WHERE ready_at IS NOT NULL;
 CREATE INDEX turns_unit_id ON turns (unit_id);
+CREATE INDEX turns_stage ON turns (property_id, stage);
 CREATE INDEX turns_move_out_date ON turns (property_id, move_out_date);
 CREATE INDEX turns_lease_date ON turns (property_id, lease_date);
 

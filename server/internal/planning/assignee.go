@@ -3,6 +3,7 @@ package planning
 import (
 	"context"
 	"fmt"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -39,9 +40,9 @@ func (h Handler) SetDefaultAssignees(ctx context.Context, request api.SetDefault
 		if _, err := tx.LockProperty(ctx, request.ID); err != nil {
 			return fmt.Errorf("lock property %s: %w", request.ID, err)
 		}
-		memberships, err := tx.ListAssignableMemberships(ctx)
+		memberships, err := listMemberships(ctx, tx, request.ID, slices.Collect(maps.Values(request.Body.AssigneeIDs)))
 		if err != nil {
-			return fmt.Errorf("list memberships: %w", err)
+			return err
 		}
 		if err := tx.DeleteDefaultAssignees(ctx, request.ID); err != nil {
 			return fmt.Errorf("delete default assignees of property %s: %w", request.ID, err)
@@ -57,6 +58,15 @@ func (h Handler) SetDefaultAssignees(ctx context.Context, request api.SetDefault
 		}
 		return nil
 	})
+}
+
+// listMemberships returns the active members who work at the property or are among assigneeIDs.
+func listMemberships(ctx context.Context, tx *db.Tx, propertyID uuid.UUID, assigneeIDs []uuid.UUID) ([]db.Membership, error) {
+	memberships, err := tx.ListAssignableMemberships(ctx, db.ListAssignableMembershipsParams{PropertyID: propertyID, UserIDs: assigneeIDs})
+	if err != nil {
+		return nil, fmt.Errorf("list memberships of property %s: %w", propertyID, err)
+	}
+	return memberships, nil
 }
 
 // resolveDefaultAssignees leaves out the saved defaults who can no longer take their trade.

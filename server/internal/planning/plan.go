@@ -24,13 +24,21 @@ func (h Handler) PlanTurns(ctx context.Context, request api.PlanTurnsRequestObje
 			return api.TurnPlan{}, err
 		}
 		planner.tasks = optional.GetOr(input.Tasks, planner.tasks)
-		workload, err := loadWorkload(ctx, tx, planner.memberships, input.MoveOutDate)
+		memberships, err := listMemberships(ctx, tx, input.PropertyID, planner.listAssigneeIDs(input.MoveOutDate))
+		if err != nil {
+			return api.TurnPlan{}, err
+		}
+		workload, err := loadWorkload(ctx, tx, memberships, input.MoveOutDate)
 		if err != nil {
 			return api.TurnPlan{}, fmt.Errorf("load workload from %s: %w", input.MoveOutDate, err)
 		}
 		return planner.buildPlan(input, workload), nil
 	})
 	return api.PlanTurns200JSONResponse(plan), err
+}
+
+func (p *Planner) listAssigneeIDs(moveOutDate civil.Date) []uuid.UUID {
+	return db.ConvertRows(p.buildDraft(moveOutDate, nil).Tasks, func(task domain.DraftTask) uuid.UUID { return optional.Get(task.AssigneeID) })
 }
 
 // loadWorkload counts as the system role, because work at a property that the manager cannot see

@@ -112,6 +112,18 @@ func TestPlanCountsTasksAtPropertiesThatCallerCannotSee(t *testing.T) {
 	assert.Equal(t, map[uuid.UUID]int{org.Tech.UserID: 1}, plan.Tasks[maintenanceIndex].ExistingTaskCounts)
 }
 
+func TestPlanKnowsCapacityOfAssigneeFromAnotherProperty(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewServer(t).CreateOrganization()
+	otherProperty := org.CreateProperty("Cedar Ridge", "America/Chicago")
+	apitest.Patch[api.Member](org.PM, "/members/"+org.Tech.UserID.String(), apitest.Body{"property_ids": []uuid.UUID{otherProperty.ID}})
+	task := apitest.Body{"trade": "paint", "scope": "", "working_day_offset": 1, "assignee_id": org.Tech.UserID}
+
+	plan := planTurns(org, 4, apitest.Body{"tasks": []apitest.Body{task}, "spread": true})
+
+	assert.Equal(t, "2027-02-02", plan.Tasks[0].LastDueDate.String())
+}
+
 func TestPlanDoesNotCountFinishedTasks(t *testing.T) {
 	t.Parallel()
 	org := apitest.NewServer(t).CreateOrganization()

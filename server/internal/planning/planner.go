@@ -17,7 +17,6 @@ import (
 type Planner struct {
 	property         db.PropertyDetail
 	tasks            []api.DraftTask
-	memberships      []db.Membership
 	defaultAssignees api.DefaultAssignees
 	managerID        uuid.UUID
 }
@@ -32,20 +31,20 @@ func LoadPlanner(ctx context.Context, tx *db.Tx, propertyID uuid.UUID, templateI
 	if err != nil {
 		return nil, err
 	}
-	memberships, err := tx.ListAssignableMemberships(ctx)
-	if err != nil {
-		return nil, fmt.Errorf("list memberships: %w", err)
-	}
 	savedDefaults, err := tx.ListDefaultAssignees(ctx, propertyID)
 	if err != nil {
 		return nil, fmt.Errorf("list default assignees of property %s: %w", propertyID, err)
+	}
+	defaultIDs := db.ConvertRows(savedDefaults, func(saved db.ListDefaultAssigneesRow) uuid.UUID { return saved.AssigneeID })
+	memberships, err := listMemberships(ctx, tx, propertyID, defaultIDs)
+	if err != nil {
+		return nil, err
 	}
 	return &Planner{
 		property: property,
 		tasks: db.ConvertRows(template.Tasks, func(task api.TemplateTask) api.DraftTask {
 			return api.DraftTask{Trade: task.Trade, Scope: task.Scope, WorkingDayOffset: task.WorkingDayOffset}
 		}),
-		memberships:      memberships,
 		defaultAssignees: resolveDefaultAssignees(propertyID, savedDefaults, memberships),
 		managerID:        tx.Actor.UserID,
 	}, nil

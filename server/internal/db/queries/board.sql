@@ -18,7 +18,8 @@ WITH matches AS (
     FROM turn_metrics
     JOIN units ON units.id = turn_metrics.unit_id
     WHERE turn_metrics.stage = ANY (@stages::text[])
-        AND (cardinality(@property_ids::uuid[]) = 0 OR turn_metrics.property_id = ANY (@property_ids::uuid[]))
+        AND turn_metrics.property_id = ANY (
+            CASE WHEN cardinality(@property_ids::uuid[]) = 0 THEN ARRAY(SELECT id FROM properties) ELSE @property_ids::uuid[] END)
         AND (sqlc.narg(unit_id)::uuid IS NULL OR turn_metrics.unit_id = sqlc.narg(unit_id))
         AND (@search::text = '' OR strpos(lower(units.number), lower(@search)) > 0)
         AND (NOT @overdue::boolean OR turn_metrics.days_overdue > 0)

@@ -33,7 +33,9 @@ DELETE FROM default_assignees WHERE property_id = @property_id;
 INSERT INTO default_assignees (property_id, trade, assignee_id) VALUES (@property_id, @trade, @assignee_id);
 
 -- name: ListAssignableMemberships :many
-SELECT * FROM memberships WHERE active;
+-- The members who work at the property, and any others among user_ids.
+SELECT * FROM memberships
+WHERE active AND (property_ids = '{}' OR @property_id::uuid = ANY (property_ids) OR user_id = ANY (@user_ids::uuid[]));
 
 -- name: CountUnfinishedTasksByAssigneeAndDate :many
 SELECT assignee_id::uuid AS assignee_id, due_date, count(*)::integer AS task_count
