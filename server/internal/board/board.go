@@ -56,15 +56,16 @@ func (h Handler) ListTurns(ctx context.Context, request api.ListTurnsRequestObje
 func loadPage(ctx context.Context, tx *db.Tx, params api.ListTurnsParams, after cursor) (api.TurnList, error) {
 	stages := optional.GetOr(params.Stage, openStages)
 	pageSize := optional.GetOr(params.Limit, defaultPageSize)
+	propertyIDs := tx.Actor.GetPropertyFilter(params.PropertyID)
 	// One property's turns are so few that checking the other filters is faster than planning for them.
-	if params.PropertyID != nil {
+	if len(propertyIDs) == 1 {
 		if err := tx.UseGenericPlans(ctx); err != nil {
 			return api.TurnList{}, err
 		}
 	}
 	rows, err := tx.ListBoardTurns(ctx, db.ListBoardTurnsParams{
 		Stages:       db.ConvertRows(stages, func(stage domain.Stage) string { return string(stage) }),
-		PropertyIDs:  tx.Actor.GetPropertyFilter(params.PropertyID),
+		PropertyIDs:  propertyIDs,
 		UnitID:       params.UnitID,
 		AssigneeID:   params.AssigneeID,
 		Search:       optional.GetTrimmed(params.Search),
