@@ -73,11 +73,14 @@ function maintainConnection(socket, { getToken, onConnect, onEvent, onClose }) {
   let refusedToken = null;
   let retryTimer = null;
   let failureCount = 0;
+  let isConnecting = false;
   let isClosed = false;
 
   async function openSocket() {
     clearTimeout(retryTimer);
     retryTimer = null;
+    closeSocket?.();
+    isConnecting = false;
     const [{ value: token }] = await Promise.allSettled([getToken(refusedToken)]);
     if (isClosed) {
       return;
@@ -87,9 +90,11 @@ function maintainConnection(socket, { getToken, onConnect, onEvent, onClose }) {
       return;
     }
     refusedToken = null;
+    isConnecting = true;
     closeSocket = socket.connect(token, {
       onEvent,
       onConnect() {
+        isConnecting = false;
         failureCount = 0;
         onConnect();
       },
@@ -110,8 +115,9 @@ function maintainConnection(socket, { getToken, onConnect, onEvent, onClose }) {
 
   openSocket();
   return {
+    /** Also replaces an unanswered attempt: one that began without a network fails only at its timeout. */
     skipDelay() {
-      if (retryTimer) {
+      if (retryTimer || isConnecting) {
         openSocket();
       }
     },

@@ -205,6 +205,15 @@ it.each(['onOnline', 'onFocus'])('reconnects once, without the delay, at %s', as
   expect(connections).toHaveLength(2);
 });
 
+it('replaces an unanswered connection attempt once the phone is online', async () => {
+  const { store, connections } = await startClient();
+
+  store.dispatch(baseApi.internalActions.onOnline());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(connections.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
 it('closes the socket when stopped', async () => {
   const { connection, stopUpdates } = await startConnectedClient();
 
