@@ -5,9 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { useSession } from '../hooks/useSession';
 import { getUnreadCount, useListNotificationsInfiniteQuery } from '../store/api/notificationApi';
-import { useTheme } from '../theme/ThemeContext';
-import { typography } from '../theme/typography';
 import { listRoutes } from './routes';
+import TabLabel from './TabLabel';
 
 const Tab = createBottomTabNavigator();
 
@@ -25,28 +24,22 @@ const TAB_ICONS = {
 
 export default function TabNavigator() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { role } = useSession();
   const insets = useSafeAreaInsets();
   const { unreadCount } = useListNotificationsInfiniteQuery(undefined, {
     selectFromResult: ({ data }) => ({ unreadCount: getUnreadCount(data) }),
   });
 
-  const badgeOptions = {
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
-    tabBarBadgeStyle: { fontSize: typography.caption.fontSize, fontWeight: typography.badge.fontWeight },
-    tabBarAccessibilityLabel: t('inbox.tabLabel', { unreadCount }),
-  };
+  const unreadBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount;
+  const hasBadge = (route) => route.name === 'Inbox' && unreadCount > 0;
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,
     title: t(`tabs.${route.name}`),
-    tabBarActiveTintColor: colors.text,
-    tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
-    // Five scaled labels do not fit a phone's width.
-    tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { ...typography.caption, fontFamily: 'System' },
+    tabBarLabel: ({ children, focused }) => (
+      <TabLabel title={children} badge={hasBadge(route) && unreadBadge} isFocused={focused} />
+    ),
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
     tabBarIcon: ({ focused }) => (
       <Icon
@@ -55,7 +48,7 @@ export default function TabNavigator() {
         color={focused ? 'text' : 'secondaryText'}
       />
     ),
-    ...(route.name === 'Inbox' && unreadCount > 0 && badgeOptions),
+    ...(hasBadge(route) && { tabBarAccessibilityLabel: t('inbox.tabLabel', { unreadCount: unreadBadge }) }),
   });
 
   return (

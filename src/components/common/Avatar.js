@@ -27,7 +27,7 @@ export default function Avatar({ name, tone = 'blue', size = 36 }) {
   );
 }
 
-function getInitials(name) {
+export function getInitials(name) {
   const firstCharacters = name.split(/[\s&]+/).map((word) => [...word][0] ?? '');
   return firstCharacters.slice(0, 2).join('').toUpperCase();
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGetAccountQuery } from '../../store/api/accountApi';
 import { sizes, spacing } from '../../theme/layout';
 import AppText from './AppText';
-import Avatar from './Avatar';
+import Avatar, { getInitials } from './Avatar';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
@@ -14,7 +14,7 @@ export default function TabHeader({ title, subtitle, actions = [] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
-  const { data: account } = useGetAccountQuery();
+  const displayName = useGetAccountQuery().data?.user.display_name ?? '';
 
   return (
     <View style={styles.header}>
@@ -28,8 +28,11 @@ export default function TabHeader({ title, subtitle, actions = [] }) {
         <IconButton key={action.label} variant="filled" {...action} />
       ))}
       {route.name !== 'Account' && (
-        <Touchable aria-label={t('tabs.Account')} onPress={() => navigation.navigate('Account')}>
-          <Avatar name={account?.user.display_name} size={sizes.touchTarget} />
+        <Touchable
+          aria-label={`${t('tabs.Account')} ${getInitials(displayName)}`}
+          onPress={() => navigation.navigate('Account')}
+        >
+          <Avatar name={displayName} size={sizes.touchTarget} />
         </Touchable>
       )}
     </View>

@@ -47,7 +47,6 @@ export default function WeekNavigation({ date, today, hasDayPicker, onChange }) 
             <Touchable
               key={weekDate}
               role="tab"
-              aria-label={formatDate(weekDate, 'long')}
               aria-selected={weekDate === date}
               onPress={() => selectDate(weekDate)}
               style={styles.day}

@@ -59,7 +59,7 @@ export default function WalkToolbar({ draft, isSaved, onOpenRoom }) {
               <Chip
                 key={room}
                 role="tab"
-                aria-label={`${label}, ${t('walk.progress', progress)}`}
+                aria-label={isCurrent ? undefined : `${label}, ${t('walk.progress', progress)}`}
                 label={label}
                 detail={isCurrent ? `${progress.checkedCount}/${progress.itemCount}` : undefined}
                 icon={!isCurrent && progress.checkedCount === progress.itemCount ? 'checkmark' : undefined}
